@@ -1,0 +1,92 @@
+import axios from 'axios';
+import {getQuoteId} from 'domain/ids';
+
+const PATH_BY_RECORD_TYPE = {
+  product: '/products',
+  project: '/projects',
+  room: '/rooms',
+  opening: '/openings',
+  placement: '/placements',
+  tileArea: '/tile-areas',
+  quote: '/quotes',
+  renderImage: '/images',
+};
+
+const SEED_DEVICE_ID = '0d3e0000-0000-4000-8000-0000000000de';
+
+/** Signs in and returns functions that store records through the API, as a device does. */
+export async function createSeedClient(apiUrl, {email, password}) {
+  const {data: session} = await axios.post(`${apiUrl}/auth/login`, {
+    email,
+    password,
+  });
+  const http = axios.create({
+    baseURL: apiUrl,
+    headers: {Authorization: `Bearer ${session.token}`},
+  });
+
+  async function putRecords(type, records, clientModifiedAt = Date.now()) {
+    for (const record of records) {
+      await http.put(`${PATH_BY_RECORD_TYPE[type]}/${record.id}`, {
+        ...record,
+        clientModifiedAt,
+        deviceId: SEED_DEVICE_ID,
+      });
+    }
+  }
+
+  async function putSettings(fields) {
+    await http.put('/me', {
+      ...session.user.settings,
+      ...fields,
+      clientModifiedAt: Date.now(),
+      deviceId: SEED_DEVICE_ID,
+    });
+  }
+
+  /** Stores a project with its design, the products that the design uses, and an optional quote. */
+  async function putProject({design, project, quote, modifiedAt = Date.now()}) {
+    const {projectId, room, openings, placements, tileAreas} = design;
+    const productIds = new Set(
+      [...placements, ...tileAreas]
+        .map(record => record.productId)
+        .filter(Boolean),
+    );
+    const projectDefaults = {
+      customerName: 'Hartley',
+      roomName: 'Family bathroom',
+      siteRef: null,
+      notes: null,
+    };
+    await putRecords(
+      'product',
+      [...productIds].map(id => design.productsById[id]),
+      modifiedAt,
+    );
+    await putRecords(
+      'project',
+      [
+        {
+          id: projectId,
+          createdAt: new Date(modifiedAt).toISOString(),
+          ...projectDefaults,
+          ...project,
+        },
+      ],
+      modifiedAt,
+    );
+    await putRecords('room', [room], modifiedAt);
+    await putRecords('opening', openings, modifiedAt);
+    await putRecords('placement', placements, modifiedAt);
+    await putRecords('tileArea', tileAreas, modifiedAt);
+    if (quote) {
+      await putRecords(
+        'quote',
+        [{id: getQuoteId(projectId), projectId, ...quote}],
+        modifiedAt,
+      );
+    }
+  }
+
+  return {http, user: session.user, putRecords, putSettings, putProject};
+}

@@ -1,0 +1,20 @@
+import {useEffect, useEffectEvent} from 'react';
+import {BackHandler, Platform} from 'react-native';
+
+/** Calls `onBack` for Android's back button, instead of leaving the screen, while `isEnabled`. */
+export function useBackButton(onBack, isEnabled) {
+  const handleBack = useEffectEvent(onBack ?? (() => {}));
+  useEffect(() => {
+    if (!isEnabled || Platform.OS !== 'android') {
+      return undefined;
+    }
+    const subscription = BackHandler.addEventListener(
+      'hardwareBackPress',
+      () => {
+        handleBack();
+        return true;
+      },
+    );
+    return () => subscription.remove();
+  }, [isEnabled]);
+}

@@ -1,0 +1,16 @@
+export default {
+  bath: 'Bath',
+  showerTray: 'Shower tray',
+  enclosure: 'Enclosure',
+  basin: 'Basin',
+  wc: 'WC',
+  vanity: 'Vanity',
+  furniture: 'Furniture',
+  tile: 'Tiles',
+  mirror: 'Mirror',
+  radiator: 'Radiator',
+  tap: 'Tap',
+  showerFitting: 'Shower fitting',
+  accessory: 'Accessory',
+  obstacle: 'Boxing',
+};
