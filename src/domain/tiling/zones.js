@@ -1,0 +1,141 @@
+/**
+ * A zone is a tile area resolved for one face: {areaId, product, groutColour,
+ * pattern, bounds}. A face's zones run from lowest to highest.
+ */
+import {
+  findPatternOrigin,
+  getBoundsEdges,
+  getColumnKey,
+  getCourseKey,
+  getPatternShape,
+} from './settingOut';
+import {
+  FLOOR,
+  getAreaBounds,
+  getSurfaceAreas,
+  getWallBounds,
+  isEmptyBounds,
+} from './tileAreas';
+
+/** The cosine within which a wall counts as parallel to a row of floor tiles. */
+const PARALLEL_COSINE = 0.99;
+
+function createZone({area, product, shape, bounds}, origin) {
+  return {
+    areaId: area.id,
+    product,
+    groutColour: area.groutColour,
+    pattern: {
+      ...shape,
+      origin: {x: origin.x + area.shiftXMm, y: origin.y + area.shiftYMm},
+    },
+    bounds,
+  };
+}
+
+function resolveArea(design, area, bounds) {
+  const product = design.productsById[area.productId];
+  return {area, product, bounds, shape: getPatternShape(area, product)};
+}
+
+/** Both ends of a wall are edges, since an out-of-square wall's cuts taper. */
+function getFloorEdges(outline) {
+  const boundsEdges = getBoundsEdges(outline.bounds);
+  const getEdges = axis => [
+    ...boundsEdges[axis],
+    ...outline.walls
+      .filter(wall => Math.abs(wall.inwardNormal[axis]) > PARALLEL_COSINE)
+      .flatMap(wall =>
+        [wall.start, wall.end].map(point => ({
+          positionMm: point[axis],
+          inward: Math.sign(wall.inwardNormal[axis]),
+        })),
+      ),
+  ];
+  return {x: getEdges('x'), y: getEdges('y')};
+}
+
+export function getFloorZones(design) {
+  return getSurfaceAreas(design, FLOOR).map(area => {
+    const entry = resolveArea(design, area, design.outline.bounds);
+    return createZone(
+      entry,
+      findPatternOrigin(entry.shape, getFloorEdges(design.outline)),
+    );
+  });
+}
+
+/** Returns a Map from wall id to zones. Walls are set out together, so that courses line up. */
+export function getZonesByWallId(design) {
+  const entries = design.outline.walls
+    .flatMap(wall =>
+      getSurfaceAreas(design, wall.id).map(area =>
+        resolveArea(
+          design,
+          area,
+          getAreaBounds(area, getWallBounds(design, wall)),
+        ),
+      ),
+    )
+    .filter(entry => !isEmptyBounds(entry.bounds))
+    .map(entry => ({
+      ...entry,
+      edges: getBoundsEdges(entry.bounds),
+      courseKey: getCourseKey(entry.shape),
+      columnKey: entry.area.surface + getColumnKey(entry.shape),
+    }));
+
+  const zonesByWallId = new Map(
+    design.outline.walls.map(wall => [wall.id, []]),
+  );
+  for (const entry of entries) {
+    const edges = {
+      x: entries
+        .filter(other => other.columnKey === entry.columnKey)
+        .flatMap(other => other.edges.x),
+      y: entries
+        .filter(other => other.courseKey === entry.courseKey)
+        .flatMap(other => other.edges.y),
+    };
+    const origin = findPatternOrigin(
+      entry.shape,
+      edges,
+      design.room.ceilingHeightMm,
+    );
+    zonesByWallId.get(entry.area.surface).push(createZone(entry, origin));
+  }
+  return zonesByWallId;
+}
+
+function findCentredOrigin(zone, faceBounds) {
+  return findPatternOrigin(zone.pattern, getBoundsEdges(faceBounds));
+}
+
+/** Carries the courses found at offsetMm along a wall onto an obstacle's side. */
+export function getSideZones(wallZones, offsetMm, faceBounds) {
+  return wallZones
+    .filter(({bounds}) => bounds.minX <= offsetMm && offsetMm <= bounds.maxX)
+    .map(zone => ({
+      ...zone,
+      pattern: {
+        ...zone.pattern,
+        origin: {
+          x: findCentredOrigin(zone, faceBounds).x,
+          y: zone.pattern.origin.y,
+        },
+      },
+      bounds: {...faceBounds, minY: zone.bounds.minY, maxY: zone.bounds.maxY},
+    }));
+}
+
+/** Spreads one wall zone over the whole of an obstacle's top or underside. */
+export function getLevelZone(wallZone, faceBounds) {
+  return {
+    ...wallZone,
+    pattern: {
+      ...wallZone.pattern,
+      origin: findCentredOrigin(wallZone, faceBounds),
+    },
+    bounds: faceBounds,
+  };
+}
