@@ -31,6 +31,10 @@ const OVERHEAD_HEIGHT_MM = 1100;
 /** How far the zone of a WC can move from its centre line. */
 const WC_ZONE_SHIFT_MM = 50;
 
+export function canBlockZone(item) {
+  return item.bottomMm < OVERHEAD_HEIGHT_MM && !isFitting(item);
+}
+
 /** A countertop basin uses the zone of its vanity. */
 function getZoneSize(item) {
   return item.category === 'basin' && item.parentId !== null
@@ -77,8 +81,7 @@ function findIntrusions(item, frame, range, depthMm, items) {
   for (const other of items) {
     const canIntrude =
       doBoundsOverlap(bounds, other.bounds) &&
-      other.bottomMm < OVERHEAD_HEIGHT_MM &&
-      !isFitting(other) &&
+      canBlockZone(other) &&
       getRootItem(items, other).id !== getRootItem(items, item).id;
     const span =
       canIntrude &&

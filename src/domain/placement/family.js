@@ -41,6 +41,16 @@ export function getFamily(items, item) {
   return family;
 }
 
+/** Returns the bounds of a whole family in the frame of its first member. */
+export function getFamilyBounds(family) {
+  'worklet';
+  return getBounds(
+    family.flatMap(member =>
+      toLocalPolygon(family[0].frame, member.collisionPolygon),
+    ),
+  );
+}
+
 /** Returns the bounds that a child fills in its parent's frame. */
 export function getChildBounds(parent, child) {
   return getBounds(toLocalPolygon(parent.frame, child.footprint));
