@@ -1,0 +1,3 @@
+export const selectHasUnsavedEdits = state => state.persistence.hasUnsavedEdits;
+
+export const selectHasSaveFailed = state => state.persistence.hasSaveFailed;

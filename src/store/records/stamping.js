@@ -1,0 +1,90 @@
+import isEqual from 'fast-deep-equal';
+import {
+  getCollection,
+  getDocument,
+  getLiveRecord,
+  getVersion,
+} from './documents';
+import {selectProductsById} from './productSelectors';
+import {listProductIds} from './projectRecords';
+
+/** Returns a record without the fields that describe its revision. */
+export function getContent(record) {
+  const {clientModifiedAt, deviceId, serverCommittedAt, isDeleted, ...content} =
+    record;
+  return content;
+}
+
+function findProjectId(collections, change) {
+  if (change.type === 'project') {
+    return change.id;
+  }
+  if (getCollection(change.type) !== 'projects') {
+    return undefined;
+  }
+  return (
+    change.projectId ??
+    change.record?.projectId ??
+    Object.keys(collections.projects).find(projectId =>
+      getLiveRecord(collections.projects[projectId], change),
+    )
+  );
+}
+
+/**
+ * Returns the changes that alter a record, each with its `projectId`. Of
+ * several changes to one id, the last counts.
+ */
+export function listEffectiveChanges(collections, changes) {
+  const changesById = new Map(changes.map(change => [change.id, change]));
+  return [...changesById.values()]
+    .map(change => ({...change, projectId: findProjectId(collections, change)}))
+    .filter(change => {
+      const stored = getLiveRecord(getDocument(collections, change), change);
+      return stored && change.record
+        ? !isEqual(getContent(stored), getContent(change.record))
+        : stored !== change.record;
+    });
+}
+
+function stampChange(state, change, timeMs) {
+  const previous = getVersion(getDocument(state.records, change), change);
+  const content = change.record
+    ? getContent(change.record)
+    : {id: change.id, isDeleted: true};
+  const record = {
+    ...content,
+    clientModifiedAt: Math.max(timeMs, (previous?.clientModifiedAt ?? -1) + 1),
+    deviceId: state.session.deviceId,
+  };
+  return {...change, record};
+}
+
+/** Returns a change for each generic or deleted product that `changes` refer to. */
+function listMissingProducts(state, changes) {
+  const changedIds = new Set(changes.map(change => change.id));
+  const productIds = new Set(
+    changes.flatMap(({record}) => (record ? listProductIds(record) : [])),
+  );
+  return [...productIds]
+    .filter(id => !changedIds.has(id))
+    .map(id => ({type: 'product', id, record: selectProductsById(state)[id]}))
+    .filter(
+      change =>
+        change.record &&
+        !getLiveRecord(getDocument(state.records, change), change),
+    );
+}
+
+/** Turns effective changes into the stamped versions that storeLocalVersions takes. */
+export function stampChanges(state, changes, deviceTimeMs) {
+  const timeMs = Math.round(deviceTimeMs + state.sync.serverOffsetMs);
+  return [
+    // The lowest possible stamp: storing a product only because it is used must
+    // not overwrite a price that another device has set.
+    ...listMissingProducts(state, changes).map(change =>
+      stampChange(state, change, 0),
+    ),
+    ...changes.map(change => stampChange(state, change, timeMs)),
+  ];
+}

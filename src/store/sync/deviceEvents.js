@@ -1,0 +1,40 @@
+import {buffers, eventChannel} from 'redux-saga';
+import {call, getContext, put, select, take, all} from 'redux-saga/effects';
+import {selectIsOnline} from './selectors';
+import {requestSync, setIsOnline} from './slice';
+
+function* watchService(service, handleValue) {
+  const values = eventChannel(
+    emit => service.subscribe(emit),
+    buffers.expanding(),
+  );
+  try {
+    while (true) {
+      yield call(handleValue, yield take(values));
+    }
+  } finally {
+    values.close();
+  }
+}
+
+function* handleNetworkChange(isOnline) {
+  if (isOnline !== (yield select(selectIsOnline))) {
+    yield put(setIsOnline(isOnline));
+    yield put(requestSync());
+  }
+}
+
+function* handleAppStateChange(isActive) {
+  if (isActive) {
+    yield put(requestSync());
+  }
+}
+
+/** Tracks connectivity, and requests a sync when it changes and on foreground. */
+export function* runDeviceEventsSaga() {
+  const {network, appState} = yield getContext('services');
+  yield all([
+    call(watchService, network, handleNetworkChange),
+    call(watchService, appState, handleAppStateChange),
+  ]);
+}
