@@ -42,5 +42,28 @@ export default {
   formatQuantity: (quantity, unit) =>
     `${quantity} ${formatUnit(quantity, unit)}`.trim(),
   describePart,
-  noPrice: 'No price',
+  title: 'Parts list',
+  subtitle: 'Quantities come from the design and update as you work.',
+  issuedSubtitle: 'Prices are those of the issued quote.',
+  columns: {
+    code: 'Code',
+    description: 'Description',
+    quantity: 'Quantity',
+    unit: 'Unit',
+    unitPrice: 'Unit price',
+    lineTotal: 'Line total',
+  },
+  sortBy: column => `Sort by ${column.toLowerCase()}`,
+  sortDirections: {ascending: 'Ascending', descending: 'Descending'},
+  subtotal: count =>
+    `Subtotal, ${count} ${count === 1 ? 'product' : 'products'}`,
+  unpricedNotice: count =>
+    count === 1
+      ? '1 product has no price, so the subtotal leaves it out.'
+      : `${count} products have no price, so the subtotal leaves them out.`,
+  setPrices: 'Set prices in the quote',
+  emptyTitle: 'No parts yet',
+  emptyMessage:
+    'Everything that you place or tile is listed here, with its quantity and price.',
+  openPlan: 'Open the plan',
 };

@@ -1,0 +1,22 @@
+/**
+ * Returns `quote` with the status 'quoted' or 'finalised' and a snapshot. A
+ * quote that already has a snapshot keeps it, so finalising never changes the
+ * prices or the date that the customer was quoted.
+ *
+ * @param {object} quote
+ * @param {object} issue
+ * @param {'quoted' | 'finalised'} issue.status
+ * @param {object} issue.document The result of buildQuoteDocument.
+ * @param {Record<string, number>} issue.designRevisions
+ * @param {number} issue.timeMs
+ */
+export function issueQuote(quote, {status, document, designRevisions, timeMs}) {
+  const issuedAt = new Date(timeMs).toISOString();
+  return {
+    ...quote,
+    status,
+    finalisedAt: status === 'finalised' ? issuedAt : null,
+    designRevisions,
+    snapshot: quote.snapshot ?? {issuedAt, ...document},
+  };
+}

@@ -1,0 +1,58 @@
+import {createSelector} from '@reduxjs/toolkit';
+import {estimateMaterials} from 'domain/pricing/materials';
+import {buildPartLines} from 'domain/pricing/partLines';
+import {buildQuoteDocument} from 'domain/pricing/quoteDocument';
+import strings from 'localization/en';
+import {selectDesign} from '../design/selectors';
+import {
+  selectProductsById,
+  selectProjectStatus,
+  selectQuote,
+  selectUserSettings,
+} from '../records/selectors';
+
+const selectDesignPartLines = createSelector([selectDesign], design =>
+  design ? buildPartLines(design) : [],
+);
+
+/** (state, projectId): the quote at the current prices, whatever its status. */
+export const selectCurrentQuoteDocument = createSelector(
+  [selectDesignPartLines, selectQuote, selectProductsById, selectUserSettings],
+  (partLines, quote, productsById, settings) =>
+    buildQuoteDocument(
+      {partLines, quote, productsById, settings},
+      strings.parts,
+    ),
+);
+
+/** The snapshot of a quoted or finalised project, or else the current quote. */
+export function selectQuoteDocument(state, projectId) {
+  return selectProjectStatus(state, projectId) === 'draft'
+    ? selectCurrentQuoteDocument(state, projectId)
+    : selectQuote(state, projectId).snapshot;
+}
+
+/** (state, projectId): one line per product in the design. */
+export const selectPartLines = createSelector(
+  [selectQuoteDocument],
+  ({lines}) => lines.filter(line => line.kind === 'design'),
+);
+
+/** (state, projectId) */
+export const selectQuoteTotals = createSelector(
+  [selectQuoteDocument],
+  ({currency, subtotal, discountAmount, taxAmount, total, lines}) => ({
+    currency,
+    subtotal,
+    discountAmount,
+    taxAmount,
+    total,
+    lineCount: lines.length,
+    unpricedCount: lines.filter(line => line.unitPrice === null).length,
+  }),
+);
+
+/** (state, projectId) */
+export const selectMaterialEstimates = createSelector([selectDesign], design =>
+  design ? estimateMaterials(design) : [],
+);
