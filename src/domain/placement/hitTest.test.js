@@ -1,0 +1,35 @@
+import {
+  addShapes,
+  buildGenericDesign,
+} from '../../../dev/testing/placementSupport';
+import {findItemsAtPoint, getNextSelectedId} from './hitTest';
+
+const TOUCH_SIZE_MM = 160;
+const {items} = addShapes(buildGenericDesign(), [
+  'vanityWallHung',
+  'basinCountertop',
+  'mirrorRound',
+]);
+const [vanity, basin, mirror] = items;
+
+test('the smallest item under the point comes first', () => {
+  expect(findItemsAtPoint(items, basin.centre, TOUCH_SIZE_MM)).toEqual([
+    basin,
+    vanity,
+  ]);
+});
+
+test('a thin mirror is hit from beside it', () => {
+  expect(
+    findItemsAtPoint(items, {x: mirror.centre.x, y: -50}, TOUCH_SIZE_MM),
+  ).toEqual([mirror]);
+});
+
+test('repeated taps step through a stack', () => {
+  expect(getNextSelectedId([basin, vanity], basin.id)).toBe(vanity.id);
+  expect(getNextSelectedId([basin, vanity], vanity.id)).toBe(basin.id);
+});
+
+test('a tap on the floor selects nothing', () => {
+  expect(getNextSelectedId([], basin.id)).toBeNull();
+});
