@@ -1,4 +1,6 @@
-export const GRACE_PERIOD_MS = 72 * 60 * 60 * 1000;
+const HOUR_MS = 60 * 60 * 1000;
+const GRACE_PERIOD_MS = 72 * HOUR_MS;
+const GRACE_WARNING_MS = 48 * HOUR_MS;
 
 /**
  * @typedef {object} CachedSubscription The last check that gave an answer.
@@ -50,4 +52,9 @@ export function advanceMonotonicClock({nowMs, deviceTimeMs}, newDeviceTimeMs) {
     nowMs: nowMs + Math.max(0, newDeviceTimeMs - deviceTimeMs),
     deviceTimeMs: newDeviceTimeMs,
   };
+}
+
+/** An hour in a bathroom without signal is normal, so an unexpired account is warned only after a day. */
+export function needsGraceWarning({level, remainingMs, isPastExpiry}) {
+  return level === 'grace' && (isPastExpiry || remainingMs <= GRACE_WARNING_MS);
 }

@@ -1,1 +1,63 @@
-export default {};
+export default {
+  title: 'Settings',
+  company: {
+    title: 'Your company',
+    description: 'Printed at the top of your quotes and orders.',
+    name: 'Company name',
+    address: 'Address',
+    contact: 'Phone, e-mail and tax number',
+  },
+  quotes: {
+    title: 'Quotes and quantities',
+    description: 'Quotes that you have already issued stay as they are.',
+    taxRate: 'Default tax rate',
+    waste: 'Default tile waste',
+    currency: 'Currency',
+    currencyHint: 'Changing the currency doesn’t convert your prices.',
+    units: 'Units',
+    validity: 'Quotes are valid for',
+    days: 'days',
+    terms: 'Quote terms',
+    termsPlaceholder: 'For example, deposit and payment terms',
+  },
+  currencies: {
+    GBP: 'Pound sterling (GBP)',
+    EUR: 'Euro (EUR)',
+    CHF: 'Swiss franc (CHF)',
+    DKK: 'Danish krone (DKK)',
+    NOK: 'Norwegian krone (NOK)',
+    SEK: 'Swedish krona (SEK)',
+    PLN: 'Polish złoty (PLN)',
+    CZK: 'Czech koruna (CZK)',
+    USD: 'US dollar (USD)',
+    CAD: 'Canadian dollar (CAD)',
+    AUD: 'Australian dollar (AUD)',
+    NZD: 'New Zealand dollar (NZD)',
+    ZAR: 'South African rand (ZAR)',
+    AED: 'UAE dirham (AED)',
+    SGD: 'Singapore dollar (SGD)',
+    INR: 'Indian rupee (INR)',
+  },
+  units: {mm: 'Millimetres (mm)'},
+  rangefinder: {
+    title: 'Laser rangefinder',
+    pair: 'Pair a rangefinder',
+    pairHint: 'Send measurements straight into the room',
+    connected: 'Connected',
+    paired: 'Paired. Connects when you measure.',
+  },
+  syncTitle: 'Sync',
+  subscriptionTitle: 'Subscription',
+  account: {
+    title: 'Account',
+    desktopAddress: 'Print quotes from a computer at',
+    signOutTitle: 'Sign out?',
+    signOutMessage: 'You’ll need an internet connection to sign in again.',
+    pendingNotice: count =>
+      count === 1
+        ? '1 change hasn’t synced yet. It stays on this device, and uploads when you next sign in here.'
+        : `${count} changes haven’t synced yet. They stay on this device, and upload when you next sign in here.`,
+    unsavedNotice:
+      'Your latest changes couldn’t be saved on this device. Any that haven’t synced will be lost.',
+  },
+};

@@ -1,0 +1,52 @@
+import CloudAlert from 'lucide-react-native/icons/cloud-alert';
+import CloudCheck from 'lucide-react-native/icons/cloud-check';
+import CloudDownload from 'lucide-react-native/icons/cloud-download';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import {View} from 'react-native';
+import {useSelector} from 'react-redux';
+import {Text} from 'common/Text/Text';
+import strings from 'localization/en';
+import {
+  selectPendingCount,
+  selectRejectedCount,
+  selectSyncStatus,
+} from 'store/sync/selectors';
+import {colors} from 'theme';
+import {styles} from './styles';
+
+const APPEARANCES = {
+  saveFailed: {Icon: TriangleAlert, color: 'error'},
+  saving: {Icon: CloudUpload, color: 'textSecondary'},
+  rejected: {Icon: CloudAlert, color: 'warning'},
+  offline: {Icon: CloudOff, color: 'textSecondary'},
+  syncFailed: {Icon: CloudAlert, color: 'textSecondary'},
+  downloading: {Icon: CloudDownload, color: 'textSecondary'},
+  uploading: {Icon: CloudUpload, color: 'textSecondary'},
+  synced: {Icon: CloudCheck, color: 'textSecondary'},
+};
+
+/** Whether edits are saved on the device and, with `isDetailed`, how many await upload. */
+export function SyncIndicator({isDetailed = false}) {
+  const status = useSelector(selectSyncStatus);
+  const pendingCount = useSelector(selectPendingCount);
+  const rejectedCount = useSelector(selectRejectedCount);
+  const {Icon, color} = APPEARANCES[status];
+  const text = isDetailed
+    ? strings.sync.detailedStatuses[status]({pendingCount, rejectedCount})
+    : strings.sync.shortStatuses[status];
+
+  return (
+    <View style={[styles.indicator, !isDetailed && styles.shortIndicator]}>
+      <Icon size={16} color={colors[color]} />
+      <Text
+        variant={isDetailed ? 'label' : 'caption'}
+        color={color}
+        numberOfLines={2}
+        style={styles.indicatorText}>
+        {text}
+      </Text>
+    </View>
+  );
+}

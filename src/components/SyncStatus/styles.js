@@ -1,0 +1,29 @@
+import {StyleSheet} from 'react-native';
+import {sizes, spacing} from 'theme';
+
+export const styles = StyleSheet.create({
+  indicator: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm - 2,
+    maxWidth: '100%',
+  },
+  // Wide enough for "Saving…", so that the header does not shift with each edit.
+  shortIndicator: {minWidth: 84, marginHorizontal: spacing.sm},
+  indicatorText: {flexShrink: 1},
+  banner: {
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingLeft: spacing.xl,
+    paddingRight: spacing.sm,
+  },
+  bannerText: {flex: 1, paddingVertical: spacing.sm},
+  bannerAction: {
+    minHeight: sizes.touchTarget,
+    justifyContent: 'center',
+    paddingHorizontal: spacing.md,
+  },
+  bannerActionLabel: {textDecorationLine: 'underline'},
+});
