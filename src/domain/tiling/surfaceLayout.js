@@ -208,6 +208,13 @@ export function getLayoutRegions(layout) {
   return layout.faces.flatMap(face => face.regions);
 }
 
+/** Returns the regions that share the surface's own coordinates: its own and obstacle fronts. */
+export function getFrontRegions(layout) {
+  return layout.faces
+    .filter((face, index) => index === 0 || face.kind === 'front')
+    .flatMap(face => face.regions);
+}
+
 /** Returns the net area of one tile area, including the obstacle faces that take its tiles. */
 export function getNetArea(layout, areaId) {
   return layout.faces.reduce(
