@@ -1,3 +1,6 @@
+jest.mock('react-native-keyboard-controller', () =>
+  require('react-native-keyboard-controller/jest'),
+);
 jest.mock('react-native-worklets', () =>
   require('react-native-worklets/src/mock'),
 );

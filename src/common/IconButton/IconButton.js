@@ -7,6 +7,7 @@ export function IconButton({
   icon: Icon,
   label,
   color = 'text',
+  size = sizes.icon,
   isOutlined = false,
   style,
   ...touchableProps
@@ -16,7 +17,7 @@ export function IconButton({
       aria-label={label}
       {...touchableProps}
       style={[styles.button, isOutlined && styles.outlined, style]}>
-      <Icon size={sizes.icon} color={colors[color]} />
+      <Icon size={size} color={colors[color]} />
     </Touchable>
   );
 }

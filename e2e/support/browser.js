@@ -1,0 +1,29 @@
+import which from 'which';
+
+const CHROMIUM_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
+
+function findChromium() {
+  const executablePath =
+    process.env.CHROMIUM_PATH ??
+    CHROMIUM_COMMANDS.map(command => which.sync(command, {nothrow: true})).find(
+      Boolean,
+    );
+  if (!executablePath) {
+    throw new Error(
+      `None of ${CHROMIUM_COMMANDS.join(', ')} is on PATH; set CHROMIUM_PATH`,
+    );
+  }
+  return executablePath;
+}
+
+/** Playwright launch options for the installed Chromium, with software WebGL. */
+export function getBrowserOptions() {
+  return {
+    executablePath: findChromium(),
+    args: [
+      '--use-angle=swiftshader',
+      '--enable-unsafe-swiftshader',
+      '--disable-quic',
+    ],
+  };
+}

@@ -1,0 +1,42 @@
+const STEP_COUNT = 12;
+
+/** Returns a locator's centre, or a point unchanged. */
+export async function getPoint(target) {
+  if (!target.boundingBox) {
+    return target;
+  }
+  await target.scrollIntoViewIfNeeded();
+  const {x, y, width, height} = await target.boundingBox();
+  return {x: x + width / 2, y: y + height / 2};
+}
+
+function interpolatePoint({from, to}, fraction) {
+  return {
+    x: from.x + (to.x - from.x) * fraction,
+    y: from.y + (to.y - from.y) * fraction,
+  };
+}
+
+/** Moves one finger along each of `paths` (`[{from, to}]`) at once, with real touch events. */
+export async function moveTouches(page, paths, {beforeRelease} = {}) {
+  const session = await page.context().newCDPSession(page);
+  async function sendTouches(type, fraction) {
+    const touchPoints = paths.map((path, id) => ({
+      id,
+      ...interpolatePoint(path, fraction),
+    }));
+    await session.send('Input.dispatchTouchEvent', {type, touchPoints});
+    await page.evaluate(() => new Promise(requestAnimationFrame));
+  }
+
+  await sendTouches('touchStart', 0);
+  for (let step = 1; step <= STEP_COUNT; step += 1) {
+    await sendTouches('touchMove', step / STEP_COUNT);
+  }
+  await beforeRelease?.();
+  await session.send('Input.dispatchTouchEvent', {
+    type: 'touchEnd',
+    touchPoints: [],
+  });
+  await session.detach();
+}
