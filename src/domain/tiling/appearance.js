@@ -1,4 +1,5 @@
 import {getShape} from 'domain/catalogue/shapes';
+import {getTextureImageId} from 'domain/imageFiles';
 import {getTileSize} from './tileProduct';
 
 const MISSING_TEXTURE_COLOUR = '#B4B4B4';
@@ -37,7 +38,7 @@ export const GROUT_COLOURS = {
 export function getTileAppearance(product) {
   const shape = getShape(product);
   const {tileWidthMm, tileHeightMm} = getTileSize(product);
-  const imageId = product.textureUrl?.split('/').pop() ?? null;
+  const imageId = getTextureImageId(product);
   const isGeneric = !imageId && !product.colour;
   return {
     colour: product.colour ?? (imageId ? MISSING_TEXTURE_COLOUR : shape.colour),

@@ -141,7 +141,7 @@ function findCourseOrigin(axis, edges, ceilingHeightMm) {
 }
 
 /** Returns the pattern point on which a herringbone's line of points runs. */
-export function getHerringboneSpinePoint({lengthMm, widthMm, jointMm}) {
+function getHerringboneSpinePoint({lengthMm, widthMm, jointMm}) {
   const offsetMm = (lengthMm + jointMm - (widthMm + jointMm) / 2) / 2;
   return {x: offsetMm, y: -offsetMm};
 }

@@ -51,7 +51,7 @@ function drawBasinTop(width, depth, basinCount) {
       formatPart,
     );
   return [
-    ['ceramic', formatInset(width, depth, Math.min(14, depth * 0.05), 6)],
+    ['ceramic', formatInset(width, depth, 0, 4)],
     [
       'bowl',
       formatPerBasin(x =>

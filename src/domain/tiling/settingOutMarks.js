@@ -1,0 +1,144 @@
+import {isPointInPolygons} from './pieces';
+import {getRayDistanceToSegment} from 'domain/geometry/segment';
+import {toFacePoint} from './lattice';
+import {getGridAxes, measureEdgePiece} from './settingOut';
+
+const EPSILON_MM = 0.05;
+
+/** Returns the tile edge nearest to positionMm on which a tile starts, or the next one with `round` = Math.ceil. */
+function findTileStart(
+  {sizeMm, jointMm},
+  originMm,
+  positionMm,
+  round = Math.round,
+) {
+  const pitchMm = sizeMm + jointMm;
+  const index = round(
+    (positionMm - originMm - jointMm / 2 - EPSILON_MM) / pitchMm,
+  );
+  return {index, positionMm: originMm + jointMm / 2 + index * pitchMm};
+}
+
+/** Divides a row into its first cut, its whole tiles and its last cut: {fromMm, toMm, tileCount}. */
+function getRowSegments(axis, originMm, [minMm, maxMm]) {
+  const getCutSize = (positionMm, inward) => {
+    const sizeMm = measureEdgePiece(axis, originMm, {positionMm, inward});
+    return sizeMm < axis.sizeMm ? sizeMm : 0;
+  };
+  const firstCutMm = getCutSize(minMm, 1);
+  const lastCutMm = getCutSize(maxMm, -1);
+  if (firstCutMm + lastCutMm > maxMm - minMm + EPSILON_MM) {
+    return [{fromMm: minMm, toMm: maxMm, tileCount: 0}];
+  }
+  const fromMm = minMm + firstCutMm;
+  const toMm = maxMm - lastCutMm;
+  const tileCount = Math.round((toMm - fromMm) / (axis.sizeMm + axis.jointMm));
+  return [
+    firstCutMm > 0 && {fromMm: minMm, toMm: fromMm, tileCount: 0},
+    tileCount > 0 && {fromMm, toMm, tileCount},
+    lastCutMm > 0 && {fromMm: toMm, toMm: maxMm, tileCount: 0},
+  ].filter(Boolean);
+}
+
+/** Returns the [min, max] that the region's contours reach along one axis, on the line through point. */
+function getExtentThrough(region, point, axisName) {
+  const direction = {x: 0, y: 0, [axisName]: 1};
+  const origin = {
+    ...point,
+    [axisName]: Math.min(region.bounds.minX, region.bounds.minY) - 1,
+  };
+  const positions = region.polygons
+    .flatMap(({contour}) =>
+      contour.map((start, index) =>
+        getRayDistanceToSegment(
+          origin,
+          direction,
+          start,
+          contour[(index + 1) % contour.length],
+        ),
+      ),
+    )
+    .filter(distance => distance !== null)
+    .map(distance => origin[axisName] + distance);
+  return [Math.min(...positions), Math.max(...positions)];
+}
+
+function findGridStart({pattern}, axes, target, roundY) {
+  // In a bond each row has its own origin, so the row is chosen before the tile.
+  const [rowName, tileName] = pattern.angleDeg === 0 ? ['y', 'x'] : ['x', 'y'];
+  const round = {x: Math.round, y: roundY};
+  const row = findTileStart(
+    axes[rowName],
+    pattern.origin[rowName],
+    target[rowName],
+    round[rowName],
+  );
+  // Turning the pattern by 90° numbers its rows from right to left.
+  const rowIndex = pattern.angleDeg === 0 ? row.index : -row.index - 1;
+  const rowOriginMm =
+    pattern.origin[tileName] +
+    rowIndex * pattern.rowShift * (pattern.lengthMm + pattern.jointMm);
+  const tile = findTileStart(
+    axes[tileName],
+    rowOriginMm,
+    target[tileName],
+    round[tileName],
+  );
+  return {
+    start: {[rowName]: row.positionMm, [tileName]: tile.positionMm},
+    origin: {...pattern.origin, [tileName]: rowOriginMm},
+  };
+}
+
+/** Returns the nearest corner at which a herringbone tile points up the face, or along it when turned. */
+function findHerringboneStart({pattern}, target, roundY) {
+  const {lengthMm, widthMm, jointMm, angleDeg} = pattern;
+  const corner = toFacePoint(pattern, {
+    x: lengthMm + jointMm * 1.5,
+    y: widthMm - lengthMm + jointMm / 2,
+  });
+  const alongMm = (widthMm + jointMm) * Math.SQRT2;
+  const acrossMm = (lengthMm + jointMm) * Math.SQRT2;
+  const [periodX, periodY] =
+    angleDeg > 0 ? [acrossMm, alongMm] : [alongMm, acrossMm];
+  return {
+    x: corner.x + Math.round((target.x - corner.x) / periodX) * periodX,
+    y: corner.y + roundY((target.y - corner.y) / periodY) * periodY,
+  };
+}
+
+/**
+ * Returns what a tiler marks out: `start`, a corner of the first tile, and for a
+ * grid the `x` and `y` segments of the row and column through that tile. A wall
+ * starts on its lowest whole course; a floor starts near `floorPoint`.
+ */
+export function getSettingOutMarks(region, floorPoint = null) {
+  const {pattern, bounds} = region;
+  const target = floorPoint ?? {
+    x: (bounds.minX + bounds.maxX) / 2,
+    y: bounds.minY,
+  };
+  const roundY = floorPoint ? Math.round : Math.ceil;
+  if (pattern.layout === 'herringbone') {
+    return {start: findHerringboneStart(region, target, roundY), x: [], y: []};
+  }
+  const axes = getGridAxes(pattern);
+  const {start, origin} = findGridStart(region, axes, target, roundY);
+  const tileCentre = {
+    x: start.x + axes.x.sizeMm / 2,
+    y: start.y + axes.y.sizeMm / 2,
+  };
+  // A floor's cuts vary along an out-of-square wall, so they are measured through the first tile.
+  const extents =
+    floorPoint && isPointInPolygons(tileCentre, region.polygons)
+      ? {
+          x: getExtentThrough(region, tileCentre, 'x'),
+          y: getExtentThrough(region, tileCentre, 'y'),
+        }
+      : {x: [bounds.minX, bounds.maxX], y: [bounds.minY, bounds.maxY]};
+  return {
+    start,
+    x: getRowSegments(axes.x, origin.x, extents.x),
+    y: getRowSegments(axes.y, origin.y, extents.y),
+  };
+}
