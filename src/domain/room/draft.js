@@ -8,7 +8,7 @@
  * made elsewhere to the others. Every function returns a new draft.
  */
 import {createId} from 'domain/ids';
-import {reverseWalls} from './closure';
+import {closeWalls, reverseWalls} from './closure';
 import {evaluateDraftWalls} from './draftWalls';
 import {ROOM_LAYOUTS, findRoomLayoutId} from './layouts';
 
@@ -119,25 +119,24 @@ export function setRoomFieldText(
   }
 }
 
-/** Inserts an empty wall after the wall at index. */
-export function insertWall(draft, index) {
-  return {
-    ...draft,
-    walls: [
-      ...draft.walls.slice(0, index + 1),
-      createWallDraft(),
-      ...draft.walls.slice(index + 1),
-    ],
-  };
+export function addWall(draft) {
+  return {...draft, walls: [...draft.walls, createWallDraft()]};
 }
 
 export function removeWall(draft, wallId) {
   return {...draft, walls: draft.walls.filter(wall => wall.id !== wallId)};
 }
 
-/** Replaces the walls with wall records, such as the adjustedWalls of an open room. */
-export function replaceWalls(draft, walls) {
+function replaceWalls(draft, walls) {
   return {...draft, walls: walls.map(toWallDraft)};
+}
+
+/** Closes an open custom room with its last wall, whose length is then no longer a reading. */
+export function adjustLastWall(draft) {
+  const walls = closeWalls(evaluateDraftWalls(draft).walls);
+  return updateWall(replaceWalls(draft, walls), walls.at(-1).id, {
+    source: 'manual',
+  });
 }
 
 /** Renumbers a custom room that was entered anticlockwise. */

@@ -81,3 +81,12 @@ export function getUnmeasuredWallIds({layoutId, fields, walls}) {
     )
     .map(wall => wall.id);
 }
+
+/** Returns the ids of the walls that stop the room from closing. */
+export function getConflictWallIds({closure, walls}) {
+  const wallIndices =
+    closure.status === 'open'
+      ? [walls.length - 1]
+      : (closure.wallIndices ?? []);
+  return wallIndices.map(index => walls[index].id);
+}

@@ -5,7 +5,8 @@ import {
   MIN_OPENING_SIZE_MM,
   WALL_LENGTH_LIMITS,
 } from './limits';
-import {findOpeningConflicts, getWallOpenings} from './openings';
+import {findOpeningConflicts, findWidestGap, getWallOpenings} from './openings';
+import {findWall} from './outline';
 
 const CORNER_MARGIN_MM = 100;
 
@@ -55,20 +56,8 @@ export function toOpeningDraft(opening) {
   return {id, type, wallId, hingeSide, swing, texts};
 }
 
-/** Returns the widest stretch {fromMm, toMm} of the wall that has no opening. */
-function findWidestGap(wall, openings) {
-  const gaps = [];
-  let fromMm = 0;
-  for (const {offsetMm, widthMm} of getWallOpenings(openings, wall.id)) {
-    gaps.push({fromMm, toMm: offsetMm});
-    fromMm = Math.max(fromMm, offsetMm + widthMm);
-  }
-  gaps.push({fromMm, toMm: wall.lengthMm});
-  return gaps.sort((a, b) => b.toMm - b.fromMm - (a.toMm - a.fromMm))[0];
-}
-
 /** Returns the offset for a free position on the wall: a door near the left end, a window centred. Null when none is wide enough. */
-export function findFreeOffset({type, widthMm}, wall, otherOpenings) {
+function findFreeOffset({type, widthMm}, wall, otherOpenings) {
   const {fromMm, toMm} = findWidestGap(wall, otherOpenings);
   const marginMm = Math.floor((toMm - fromMm - widthMm) / 2);
   if (marginMm < 0) {
@@ -157,7 +146,13 @@ export function evaluateDraftOpenings({
 }
 
 /** Narrows an opening field's limits to its wall and the ceiling, for checking a rangefinder reading. */
-export function getOpeningReadingLimits(field, wallLengthMm, ceilingHeightMm) {
+export function getOpeningReadingLimits(
+  field,
+  opening,
+  {outline, ceilingHeightMm},
+) {
+  const wallLengthMm =
+    findWall(outline, opening.wallId)?.lengthMm ?? WALL_LENGTH_LIMITS.max;
   const spanMm = ['offset', 'width'].includes(field.kind)
     ? wallLengthMm
     : ceilingHeightMm;
@@ -165,5 +160,28 @@ export function getOpeningReadingLimits(field, wallLengthMm, ceilingHeightMm) {
   return {
     min: field.limits.min,
     max: isPosition ? spanMm - MIN_OPENING_SIZE_MM : spanMm,
+  };
+}
+
+/** Returns the entry's draft on another wall. It keeps its offset where that fits, and otherwise takes a free position. */
+export function moveOpeningDraft(
+  {draft, opening},
+  wall,
+  {outline, openings, ceilingHeightMm},
+) {
+  const otherOpenings = openings.filter(({id}) => id !== opening.id);
+  const conflicts = findOpeningConflicts({
+    openings: [...otherOpenings, {...opening, wallId: wall.id}],
+    outline,
+    room: {ceilingHeightMm},
+  });
+  const hasConflict = conflicts.some(({openingId}) => openingId === opening.id);
+  const offsetMm = hasConflict
+    ? findFreeOffset(opening, wall, otherOpenings)
+    : null;
+  return {
+    ...draft,
+    wallId: wall.id,
+    texts: {...draft.texts, offset: String(offsetMm ?? draft.texts.offset)},
   };
 }

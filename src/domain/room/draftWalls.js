@@ -168,16 +168,14 @@ function evaluateCustomLayout(draft) {
   const layout = ROOM_LAYOUTS.custom;
   const lengthFields = createLengthFields(layout, draft.walls);
   // The corner after the last wall follows from the others.
-  const angleFields = draft.walls
-    .slice(0, -1)
-    .map(wall =>
-      createField({
-        kind: 'wallAngle',
-        wallId: wall.id,
-        text: wall.angleText,
-        limits: WALL_ANGLE_LIMITS,
-      }),
-    );
+  const angleFields = draft.walls.slice(0, -1).map(wall =>
+    createField({
+      kind: 'wallAngle',
+      wallId: wall.id,
+      text: wall.angleText,
+      limits: WALL_ANGLE_LIMITS,
+    }),
+  );
   const getSampleLength = index =>
     layout.sampleLengthsMm[index] ??
     (draft.walls.length === 4

@@ -15,6 +15,18 @@ export function getWallOpenings(openings, wallId) {
     .sort((a, b) => a.offsetMm - b.offsetMm);
 }
 
+/** Returns the widest stretch {fromMm, toMm} of the wall that has no opening. */
+export function findWidestGap(wall, openings) {
+  const gaps = [];
+  let fromMm = 0;
+  for (const {offsetMm, widthMm} of getWallOpenings(openings, wall.id)) {
+    gaps.push({fromMm, toMm: offsetMm});
+    fromMm = Math.max(fromMm, offsetMm + widthMm);
+  }
+  gaps.push({fromMm, toMm: wall.lengthMm});
+  return gaps.sort((a, b) => b.toMm - b.fromMm - (a.toMm - a.fromMm))[0];
+}
+
 /** Returns {wall, start, end} on the wall's inner face, or null when the outline lacks the wall. */
 export function getOpeningSegment(opening, outline) {
   const wall = findWall(outline, opening.wallId);

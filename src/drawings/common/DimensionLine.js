@@ -6,8 +6,9 @@ import {
   getPerpendicular,
   movePoint,
 } from 'domain/geometry/vector';
-import {DrawingLabel, VARIANT_COLORS} from './DrawingLabel';
+import {DrawingLabel} from './DrawingLabel';
 import {getLabelAngle, getLabelWidth, layOutDimensions} from './labelLayout';
+import {VARIANT_COLORS} from './variants';
 import {formatPolylinePath} from './viewport';
 
 const TICK_HALF_LENGTH_PX = 5;

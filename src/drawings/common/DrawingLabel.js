@@ -1,12 +1,7 @@
 import {G, Rect, Text} from 'react-native-svg';
 import {colors, fonts} from 'theme';
 import {LABEL_FONT_SIZE, LABEL_HEIGHT_PX, getLabelWidth} from './labelLayout';
-
-export const VARIANT_COLORS = {
-  default: colors.textSecondary,
-  selected: colors.selection,
-  error: colors.error,
-};
+import {VARIANT_COLORS} from './variants';
 
 /** Text centred on (x, y) in px. The 'selected' and 'error' variants are filled badges. */
 export function DrawingLabel({x, y, text, variant = 'default', angleDeg = 0}) {

@@ -2,7 +2,7 @@ import {G, Path} from 'react-native-svg';
 import {getCrossProduct, movePoint} from 'domain/geometry/vector';
 import {getDoorSwing} from 'domain/room/openings';
 import {WALL_THICKNESS_MM, findWall, getWallPoint} from 'domain/room/outline';
-import {VARIANT_COLORS} from 'drawings/common/DrawingLabel';
+import {VARIANT_COLORS} from 'drawings/common/variants';
 import {
   formatPoints,
   formatPolygonPath,

@@ -1,18 +1,12 @@
 import {memo} from 'react';
 import {G, Path} from 'react-native-svg';
 import {DimensionLines} from 'drawings/common/DimensionLine';
+import {getVariant} from 'drawings/common/variants';
 import {formatPolygonPath, toScreenPoints} from 'drawings/common/viewport';
 import {colors} from 'theme';
 import {OpeningSymbol} from './OpeningSymbol';
 import {getWallDimensions} from './wallDimensions';
 import {getWallPolygons} from './wallGeometry';
-
-function getVariant(id, selectedId, conflictIds) {
-  if (conflictIds.includes(id)) {
-    return 'error';
-  }
-  return id === selectedId ? 'selected' : 'default';
-}
 
 const WALL_COLORS = {
   default: colors.wall,

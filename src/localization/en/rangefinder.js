@@ -3,12 +3,13 @@ export default {
   connect: 'Connect laser',
   connectedTo: name => `${name} connected`,
   lookingFor: name => `Looking for ${name}`,
-  notConnected: 'Laser not connected',
+  shortStatuses: {connected: 'Connected', looking: 'Looking…'},
   disconnected: name =>
     `${name} has disconnected. You can still type measurements.`,
   measure: 'Measure',
   measureField: label => `Measure ${label}`,
   waiting: 'Waiting…',
+  waitingFor: label => `Waiting for a reading for ${label}`,
   noActiveField: 'Tap the measurement you want, then press the laser again.',
   readingErrors: {
     outOfRange: 'Reading out of range',
@@ -41,16 +42,13 @@ export default {
     'Made for Leica DISTO D1, D2, D110 and D810, Bosch GLM 50 C, 50-27 C, 50-27 CG and 120 C, and Mileseey Bluetooth lasers.',
 
   connected: 'Connected',
+  notConnected: 'Not connected',
   reconnecting: 'Switch the laser on and it will reconnect by itself.',
   lastConnected: date => `Last connected ${date}`,
   testPrompt: 'Press the laser’s measure button to try it.',
   testReading: distanceMm => `${distanceMm} mm`,
   testReadingLabel: 'Last reading',
   forget: 'Forget this laser',
-  forgetTitle: name => `Forget ${name}?`,
-  forgetMessage:
-    'You can pair it again, or pair a different laser, at any time.',
-  forgetConfirm: 'Forget',
 
   openSettings: 'Open settings',
   problems: {

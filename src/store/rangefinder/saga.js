@@ -13,7 +13,7 @@ import {
 } from 'redux-saga/effects';
 import {getSignalLevel} from 'domain/rangefinder/signal';
 import strings from 'localization/en';
-import {setPreference} from '../preferences';
+import {setPreference} from '../preferences/slice';
 import {closeAccount} from '../session/slice';
 import {
   PAIRED_RANGEFINDER_KEY,
@@ -31,12 +31,15 @@ import {
   markConnected,
   markDisconnected,
   pairDevice,
+  retryConnection,
   startScan,
   stopScan,
 } from './slice';
 
 export const SCAN_DURATION_MS = 15000;
 export const RECONNECTION_INTERVAL_MS = 3000;
+
+const RETRY_ACTION_TYPES = [addConsumer.type, retryConnection.type];
 
 // Retrying these would repeat a permission dialog, or can never succeed.
 const PERMANENT_ERROR_CODES = [
@@ -110,7 +113,7 @@ function* pairChosenDevice({payload: device}) {
 
 function* reconnectWhileNeeded(isImmediate) {
   if (!isImmediate) {
-    yield race([delay(RECONNECTION_INTERVAL_MS), take(addConsumer.type)]);
+    yield race([delay(RECONNECTION_INTERVAL_MS), take(RETRY_ACTION_TYPES)]);
   }
   while (yield select(selectNeedsReconnection)) {
     try {
@@ -120,7 +123,7 @@ function* reconnectWhileNeeded(isImmediate) {
       if (PERMANENT_ERROR_CODES.includes(error.code)) {
         return;
       }
-      yield race([delay(RECONNECTION_INTERVAL_MS), take(addConsumer.type)]);
+      yield race([delay(RECONNECTION_INTERVAL_MS), take(RETRY_ACTION_TYPES)]);
     }
   }
 }
@@ -129,12 +132,12 @@ function* reconnectWhileNeeded(isImmediate) {
 function* maintainConnection() {
   while (true) {
     const {type} = yield take([
-      addConsumer.type,
+      ...RETRY_ACTION_TYPES,
       markDisconnected.type,
       failPairing.type,
     ]);
     yield race([
-      call(reconnectWhileNeeded, type === addConsumer.type),
+      call(reconnectWhileNeeded, RETRY_ACTION_TYPES.includes(type)),
       take([pairDevice.type, forgetDevice.type, closeAccount.type]),
     ]);
   }

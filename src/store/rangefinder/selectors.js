@@ -1,4 +1,4 @@
-import {selectPreference} from '../preferences';
+import {selectPreference} from '../preferences/selectors';
 
 /** A preference rather than a synced record, because device ids differ between tablets. */
 export const PAIRED_RANGEFINDER_KEY = 'rangefinder';

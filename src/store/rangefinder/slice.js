@@ -81,6 +81,9 @@ const slice = createSlice({
     failReconnection(state, {payload: errorCode}) {
       state.reconnectionErrorCode = errorCode;
     },
+    retryConnection(state) {
+      state.reconnectionErrorCode = null;
+    },
     addConsumer(state) {
       state.consumerCount += 1;
     },
@@ -101,6 +104,7 @@ export const {
   markConnected,
   markDisconnected,
   failReconnection,
+  retryConnection,
   addConsumer,
   removeConsumer,
 } = slice.actions;
