@@ -948,6 +948,7 @@ components:
         source: {type: string, enum: [manual, rangefinder]}
     PlanPoint:
       type: object
+      nullable: true
       additionalProperties: false
       required: [xMm, yMm]
       properties:
@@ -987,12 +988,7 @@ components:
         diagonalMm: {type: integer, nullable: true, minimum: 1, maximum: 40000}
         paintColour:
           {type: string, nullable: true, pattern: '^#[0-9A-Fa-f]{6}$'}
-        soilPipe:
-          {
-            nullable: true,
-            type: object,
-            allOf: [{$ref: '#/components/schemas/PlanPoint'}],
-          }
+        soilPipe: {$ref: '#/components/schemas/PlanPoint'}
     Opening:
       type: object
       additionalProperties: false
@@ -1181,6 +1177,7 @@ components:
       description: >-
         The figures that the desktop pages print, exactly as the app calculated them.
       type: object
+      nullable: true
       additionalProperties: false
       required:
         [
@@ -1260,12 +1257,7 @@ components:
             maxItems: 200,
             items: {$ref: '#/components/schemas/AdditionalLineItem'},
           }
-        snapshot:
-          {
-            nullable: true,
-            type: object,
-            allOf: [{$ref: '#/components/schemas/QuoteSnapshot'}],
-          }
+        snapshot: {$ref: '#/components/schemas/QuoteSnapshot'}
     RenderImage:
       type: object
       additionalProperties: false

@@ -1,0 +1,180 @@
+import {and, eq, sql} from 'drizzle-orm';
+import {definePreparedQuery} from '../database/connection.js';
+import {recordVersions} from '../database/schema/records.js';
+import {RECORD_TYPES} from './recordTypes.js';
+
+/** The `deviceId` of versions that the server writes itself. */
+export const SERVER_DEVICE_ID = 'server';
+
+const STAMP_COLUMNS = {
+  clientModifiedAt: recordVersions.clientModifiedAt,
+  deviceId: recordVersions.deviceId,
+  serverCommittedAt: recordVersions.serverCommittedAt,
+  isDeleted: recordVersions.isDeleted,
+};
+
+/** Builds an upsert whose placeholders are the keys of `columns` and `keyColumns`. */
+function buildUpsert(connection, table, keyColumns, columns) {
+  const toPlaceholders = source =>
+    Object.fromEntries(
+      Object.keys(source).map(name => [name, sql.placeholder(name)]),
+    );
+  return connection
+    .insert(table)
+    .values({...toPlaceholders(keyColumns), ...toPlaceholders(columns)})
+    .onConflictDoUpdate({
+      target: Object.values(keyColumns),
+      set: toPlaceholders(columns),
+    });
+}
+
+const upsertVersion = definePreparedQuery('upsert_version', connection => {
+  const {userId, id, type, projectId} = recordVersions;
+  return buildUpsert(
+    connection,
+    recordVersions,
+    {userId, id, type},
+    {projectId, ...STAMP_COLUMNS},
+  );
+});
+
+const upsertFieldsByType = new Map(
+  Object.values(RECORD_TYPES).map(({name, table, fieldColumns}) => {
+    const {id, ...columns} = fieldColumns;
+    const upsertFields = definePreparedQuery(`upsert_${name}`, connection =>
+      buildUpsert(
+        connection,
+        table,
+        {userId: table.userId, id},
+        columns,
+      ).returning(fieldColumns),
+    );
+    return [name, upsertFields];
+  }),
+);
+
+const selectVersions = definePreparedQuery('select_versions', connection =>
+  connection
+    .select()
+    .from(recordVersions)
+    .where(
+      and(
+        eq(recordVersions.userId, sql.placeholder('userId')),
+        sql`${recordVersions.id} = any(${sql.placeholder('ids')})`,
+      ),
+    ),
+);
+
+/**
+ * Reads the versions of `ids` in one query.
+ *
+ * @returns {Promise<(typeName: string, id: string) => object | undefined>} A lookup function.
+ */
+export async function loadVersions(connection, userId, ids) {
+  const versions = await selectVersions(connection, {
+    userId,
+    ids: ids.filter(Boolean),
+  });
+  return (typeName, id) =>
+    versions.find(version => version.type === typeName && version.id === id);
+}
+
+export async function saveVersion(connection, version) {
+  await upsertVersion(connection, version);
+}
+
+/** Writes the fields and the version of a live record, and returns it as stored. */
+export async function saveRecord(connection, userId, recordType, record) {
+  const {
+    id,
+    projectId = null,
+    clientModifiedAt,
+    deviceId,
+    serverCommittedAt,
+  } = record;
+  const stamp = {
+    clientModifiedAt,
+    deviceId,
+    serverCommittedAt,
+    isDeleted: false,
+  };
+  const values = {userId};
+  for (const name of Object.keys(recordType.fieldColumns)) {
+    values[name] = record[name] ?? null;
+  }
+  const [fields] = await upsertFieldsByType.get(recordType.name)(
+    connection,
+    values,
+  );
+  await saveVersion(connection, {
+    userId,
+    id,
+    type: recordType.name,
+    projectId,
+    ...stamp,
+  });
+  return {...fields, ...stamp};
+}
+
+/** Returns the account's live records of one type that satisfy `condition`. */
+export function findRecords(
+  connection,
+  userId,
+  {name, table, fieldColumns},
+  condition,
+) {
+  return connection
+    .select({...fieldColumns, ...STAMP_COLUMNS})
+    .from(table)
+    .innerJoin(
+      recordVersions,
+      and(
+        eq(recordVersions.userId, table.userId),
+        eq(recordVersions.id, table.id),
+        eq(recordVersions.type, name),
+      ),
+    )
+    .where(
+      and(
+        eq(table.userId, userId),
+        eq(recordVersions.isDeleted, false),
+        condition,
+      ),
+    );
+}
+
+export function matchRecord(table, userId, id) {
+  return and(eq(table.userId, userId), eq(table.id, id));
+}
+
+export function toTombstone({
+  id,
+  projectId,
+  clientModifiedAt,
+  deviceId,
+  serverCommittedAt,
+}) {
+  return {
+    id,
+    projectId,
+    clientModifiedAt,
+    deviceId,
+    serverCommittedAt,
+    isDeleted: true,
+  };
+}
+
+/** Returns the live record or the tombstone that `version` describes. */
+export async function readVersion(connection, version) {
+  if (version.isDeleted) {
+    return toTombstone(version);
+  }
+  const recordType = RECORD_TYPES[version.type];
+  const [record] = await findRecords(
+    connection,
+    version.userId,
+    recordType,
+    eq(recordType.table.id, version.id),
+  );
+  return record;
+}
