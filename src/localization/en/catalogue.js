@@ -17,6 +17,7 @@ export default {
   formatSource: ({code, supplier, clientModifiedAt}) =>
     [code, supplier].filter(Boolean).join(' · ') ||
     (clientModifiedAt === 0 ? 'Generic shape' : 'No code'),
+  add: 'Add',
   addProduct: 'Add product',
   importPriceList: 'Import a price list',
 
@@ -25,11 +26,10 @@ export default {
     subtitle: 'Tap a product to edit it.',
     emptyMessage:
       'The generic shapes are ready to design with. Tap one to give it your price, or add the products that you sell.',
-    ownCount: 'Your own products',
+    ownCount: 'Products',
     unpricedCount: 'Without a price',
-    genericCount: 'Generic shapes, not priced',
     suppliers: 'Suppliers',
-    moreSuppliers: count => `and ${formatCount(count, 'other')}`,
+    formatNumber: count => count.toLocaleString('en-GB'),
     formatProductCount: count => formatCount(count, 'product'),
     importMessage:
       'Bring in a supplier’s whole range from a CSV or Excel file, or update last year’s prices.',
@@ -66,7 +66,7 @@ export default {
       `Margin ${marginPct}%. Shown only on supplier orders.`,
     colour: 'Colour',
     standardColour: 'Standard',
-    customColour: 'Custom',
+    colourCodePlaceholder: 'Any other colour, like #9DB3A0',
     colourCode: 'Colour code',
     colourNames: {
       white: 'White',
@@ -91,7 +91,6 @@ export default {
     reset: 'Reset',
     errors: {
       nameRequired: 'Give the product a name.',
-      tooLong: maxLength => `Use ${maxLength} characters at most.`,
       codeTaken: name => `${name} already has this code and supplier.`,
       tilesPerBoxRequired:
         'Enter the tiles per box, or price it per tile or m².',

@@ -13,8 +13,7 @@ export default {
   noDesignLines:
     'Products and tiles appear here as you add them to the design.',
   setPrice: 'Set price',
-  setPriceOf: description => `Set the price of ${description}`,
-  editLine: description => `Edit ${description}`,
+  editLineHint: 'Edits or removes this line',
   addLine: 'Add a line',
   addProduct: 'From the catalogue',
   addProductTitle: 'Add a product that isn’t drawn',
@@ -38,7 +37,8 @@ export default {
     lineTotal: 'Line total',
     add: 'Add to quote',
     remove: 'Remove',
-    catalogueHint: 'The name and price follow the catalogue.',
+    catalogueHint:
+      'The name and unit follow the catalogue, and a new price is saved to it.',
     presets: [
       {description: 'Fitting', unit: 'day'},
       {description: 'Strip-out', unit: 'day'},
@@ -75,6 +75,7 @@ export default {
     tax: 'Tax',
     subtotal: 'Subtotal',
     total: 'Total',
+    formatSheetTitle: total => `Total ${total}`,
     formatDeduction: amount => `−${amount}`,
     markQuoted: 'Mark as quoted',
     finalise: 'Ready for desktop printing',
@@ -90,8 +91,8 @@ export default {
       `Quotes and orders are printed from your desktop computer, at ${address}`,
     desktopReady: address =>
       `To print, sign in on your desktop computer at ${address}`,
-    desktopOffline: address =>
-      `Once this device is back online, print from your desktop computer at ${address}`,
+    desktopPending: address =>
+      `Once this quote has uploaded, print from your desktop computer at ${address}`,
   },
 
   checks: {
@@ -115,6 +116,7 @@ export default {
     blocked: 'Fix what doesn’t fit, then finalise.',
     totalWithTiles: total => `With the extra tiles, the total is ${total}.`,
     addTilesAndFinalise: 'Add the tiles and finalise',
+    finalise: 'Finalise',
     finaliseAsItIs: 'Finalise as it is',
     finaliseUnpriced: 'Finalise without these prices',
   },

@@ -1,0 +1,22 @@
+import strings from 'localization/en';
+
+function defineColumn(field, options) {
+  return {field, title: strings.parts.columns[field], ...options};
+}
+
+/** A column without a `width` takes the remaining space. */
+export const COLUMNS = {
+  code: defineColumn('code', {width: 84}),
+  description: defineColumn('description'),
+  quantity: defineColumn('quantity', {width: 80, isNumeric: true}),
+  unit: defineColumn('unit', {width: 60}),
+  unitPrice: defineColumn('unitPrice', {width: 92, isNumeric: true}),
+  lineTotal: defineColumn('lineTotal', {width: 100, isNumeric: true}),
+};
+
+export function getCellStyle({width, isNumeric}) {
+  return {
+    ...(width ? {width} : {flex: 1}),
+    justifyContent: isNumeric ? 'flex-end' : 'flex-start',
+  };
+}

@@ -1,0 +1,3 @@
+export function PriceListImportScreen() {
+  return null;
+}
