@@ -1,4 +1,5 @@
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import {useState} from 'react';
 import {useDispatch, useSelector} from 'react-redux';
 import {Button} from 'common/Button/Button';
 import {Text} from 'common/Text/Text';
@@ -39,7 +40,18 @@ export function SyncCard() {
   const isSyncing = useSelector(selectIsSyncing);
   const canReachServer = useSelector(selectCanReachServer);
   const rejectedVersions = useSelector(selectRejectedVersions);
+  const [isRequested, setIsRequested] = useState(false);
   const unlistedCount = rejectedVersions.length - MAX_LISTED_REJECTION_COUNT;
+
+  // Only a sync that the user asked for shows the spinner; every edit starts one too.
+  if (isRequested && !isSyncing) {
+    setIsRequested(false);
+  }
+
+  function startSync() {
+    dispatch(requestSync());
+    setIsRequested(true);
+  }
 
   return (
     <SettingsCard
@@ -62,9 +74,9 @@ export function SyncCard() {
         variant="secondary"
         icon={RefreshCw}
         label={texts.syncNow}
-        isLoading={isSyncing}
+        isLoading={isRequested}
         disabled={!canReachServer}
-        onPress={() => dispatch(requestSync())}
+        onPress={startSync}
       />
     </SettingsCard>
   );
