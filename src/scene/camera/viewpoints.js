@@ -1,0 +1,286 @@
+/** Suggests camera poses by scoring how each standing point would frame the items. */
+import {
+  findSegmentIntersection,
+  getRayDistanceToSegment,
+} from 'domain/geometry/segment';
+import {
+  clampValue,
+  getDirection,
+  getDistance,
+  getDotProduct,
+  getUnitVector,
+  getVectorAngle,
+} from 'domain/geometry/vector';
+import {getVertexMean} from 'domain/geometry/polygon';
+import {
+  MAX_LENS_SHIFT,
+  STILL_ASPECT,
+  WALK,
+  getHalfTangent,
+  getWalkCamera,
+} from './poses';
+import {findStandingPoints} from './walking';
+
+export const ROOM_VIEWPOINT = 'room';
+
+/** `focusMm` is the height at the picture's centre. */
+const SUBJECTS = {
+  [ROOM_VIEWPOINT]: {
+    categories: [],
+    heightMm: 1350,
+    focusMm: 980,
+    fovsDeg: [62, 72, 82],
+  },
+  bath: {
+    categories: ['bath'],
+    heightMm: 1300,
+    focusMm: 850,
+    fovsDeg: [54, 64, 74, 84],
+  },
+  shower: {
+    categories: ['showerTray'],
+    heightMm: 1300,
+    focusMm: 1050,
+    fovsDeg: [58, 68, 78, 88],
+  },
+  basin: {
+    categories: ['vanity', 'basin'],
+    heightMm: 1350,
+    focusMm: 1020,
+    fovsDeg: [52, 62, 72, 82],
+  },
+  wc: {
+    categories: ['wc'],
+    heightMm: 1100,
+    focusMm: 650,
+    fovsDeg: [52, 62, 72, 82],
+  },
+};
+
+const WEIGHTS_BY_CATEGORY = {
+  bath: 3,
+  showerTray: 1.5,
+  enclosure: 1.5,
+  vanity: 2.5,
+  basin: 1.5,
+  wc: 1.2,
+  mirror: 1.2,
+  furniture: 1,
+  showerFitting: 1,
+  radiator: 0.6,
+};
+const ROOM_TURNS_DEG = [-36, -24, -12, 0, 12, 24, 36];
+const SUBJECT_TURNS_DEG = [-12, 0, 12];
+
+/** An item this close to the subject, such as the mirror over a basin, belongs to it. */
+const SUBJECT_REACH_MM = 450;
+const CONTEXT_SHARE = 0.22;
+const FRAME_MARGIN = 0.96;
+const WIDE_LENS_PENALTY = 0.42;
+const NEAR_ITEM_MM = 650;
+const OCCLUDER_HEIGHT_MM = 1000;
+const PREFERRED_SUBJECT_DISTANCE_MM = 2100;
+
+const posesByDesign = new WeakMap();
+
+function findSubjectItem(items, viewpointId) {
+  return SUBJECTS[viewpointId].categories
+    .map(category => items.find(item => item.category === category))
+    .find(Boolean);
+}
+
+/** Returns the ids of the viewpoints that `design` has a subject for. */
+export function getViewpointIds({items}) {
+  return Object.keys(SUBJECTS).filter(
+    id => id === ROOM_VIEWPOINT || findSubjectItem(items, id),
+  );
+}
+
+/** Returns `{item, weight}` for each item that counts; the weights sum to 1. */
+function weighItems(items, subject) {
+  const entries = items
+    .filter(item => WEIGHTS_BY_CATEGORY[item.category])
+    .map(item => {
+      const isSubject =
+        !subject || getDistance(item.centre, subject.centre) < SUBJECT_REACH_MM;
+      return {
+        item,
+        weight:
+          (isSubject ? 1 : CONTEXT_SHARE) *
+          WEIGHTS_BY_CATEGORY[item.category] *
+          (item === subject ? 2 : 1),
+      };
+    });
+  const total = entries.reduce((sum, entry) => sum + entry.weight, 0);
+  return entries.map(({item, weight}) => ({item, weight: weight / total}));
+}
+
+function isHidden(item, position, {outline, items}) {
+  const crosses = polygon =>
+    polygon.some((start, index) =>
+      findSegmentIntersection(
+        position,
+        item.centre,
+        start,
+        polygon[(index + 1) % polygon.length],
+      ),
+    );
+  const isOpaque = other =>
+    other !== item &&
+    (other.category === 'obstacle' || other.category === 'furniture') &&
+    other.topMm > OCCLUDER_HEIGHT_MM;
+  return (
+    crosses(outline.vertices) ||
+    items.some(other => isOpaque(other) && crosses(other.footprint))
+  );
+}
+
+/** Rates the side from which `position` sees an item: best at about 30° off its front. */
+function getFacingScore(item, position) {
+  const cosine = getDotProduct(
+    getDirection(item.centre, position),
+    item.frame.yAxis,
+  );
+  return clampValue(1 - 0.75 * Math.abs(cosine - 0.84) ** 1.3, 0.1, 1);
+}
+
+/** Returns each visible item's corners relative to the eye, with its value from there. */
+function getSightings(position, eyeHeightMm, weightedItems, design) {
+  return weightedItems
+    .filter(({item}) => !isHidden(item, position, design))
+    .map(({item, weight}) => ({
+      value: weight * getFacingScore(item, position),
+      isNear: getDistance(item.centre, position) < NEAR_ITEM_MM,
+      corners: item.footprint.map(({x, y}) => ({
+        x: x - position.x,
+        y: y - position.y,
+      })),
+      rises: [item.bottomMm - eyeHeightMm, item.topMm - eyeHeightMm],
+    }));
+}
+
+/** Sums the sightings' values by how much of each is in the frame. A cropped item near the lens counts against it. */
+function scoreFrame(sightings, forward, halfTangent, tilt) {
+  const maxSideways = halfTangent * STILL_ASPECT * FRAME_MARGIN;
+  const lowest = (tilt - FRAME_MARGIN) * halfTangent;
+  const highest = (tilt + FRAME_MARGIN) * halfTangent;
+  let score = 0;
+  for (let index = 0; index < sightings.length; index++) {
+    const {value, isNear, corners, rises} = sightings[index];
+    let framedCount = 0;
+    for (let corner = 0; corner < corners.length; corner++) {
+      const {x, y} = corners[corner];
+      const depth = x * forward.x + y * forward.y;
+      if (Math.abs(y * forward.x - x * forward.y) < depth * maxSideways) {
+        framedCount +=
+          Number(rises[0] > depth * lowest) +
+          Number(rises[1] > depth * lowest && rises[1] < depth * highest);
+      }
+    }
+    const share = framedCount / (2 * corners.length);
+    score +=
+      value * share ** 1.5 - (isNear && share > 0 && share < 0.75 ? 0.06 : 0);
+  }
+  return score;
+}
+
+function getViewDepth(position, forward, {walls}) {
+  return Math.min(
+    ...walls.map(
+      wall =>
+        getRayDistanceToSegment(position, forward, wall.start, wall.end) ??
+        Infinity,
+    ),
+  );
+}
+
+function searchPose(design, viewpointId, preferredHeadingDeg) {
+  const {heightMm, focusMm, fovsDeg} = SUBJECTS[viewpointId];
+  const {outline} = design;
+  const subject = findSubjectItem(design.items, viewpointId);
+  const weightedItems = weighItems(design.items, subject);
+  const aim = subject?.centre ?? getVertexMean(outline.vertices);
+  const diagonalMm = Math.hypot(
+    outline.bounds.maxX - outline.bounds.minX,
+    outline.bounds.maxY - outline.bounds.minY,
+  );
+  let best = {score: -Infinity};
+
+  for (const position of findStandingPoints(design)) {
+    const sightings = getSightings(position, heightMm, weightedItems, design);
+    const aimDeg = getVectorAngle({
+      x: aim.x - position.x,
+      y: aim.y - position.y,
+    });
+    for (const turnDeg of subject ? SUBJECT_TURNS_DEG : ROOM_TURNS_DEG) {
+      const headingDeg = aimDeg + turnDeg;
+      const forward = getUnitVector(headingDeg);
+      const depthMm = getViewDepth(position, forward, outline);
+      const focusDistanceMm = subject
+        ? getDistance(position, aim)
+        : depthMm * 0.75;
+      const distanceScore = subject
+        ? -0.3 *
+          Math.max(0, focusDistanceMm / PREFERRED_SUBJECT_DISTANCE_MM - 1)
+        : (0.35 * depthMm) / diagonalMm;
+      const headingScore =
+        preferredHeadingDeg === null
+          ? 0
+          : 1.5 * getUnitVector(headingDeg - preferredHeadingDeg).x;
+      for (const verticalFovDeg of fovsDeg) {
+        const halfTangent = getHalfTangent(verticalFovDeg);
+        const tilt = clampValue(
+          (focusMm - heightMm) / focusDistanceMm / halfTangent,
+          -MAX_LENS_SHIFT,
+          0,
+        );
+        const score =
+          scoreFrame(sightings, forward, halfTangent, tilt) +
+          distanceScore +
+          headingScore -
+          WIDE_LENS_PENALTY * halfTangent -
+          Math.abs(turnDeg) / 1000;
+        if (score > best.score) {
+          best = {
+            score,
+            pose: {
+              mode: WALK,
+              position,
+              heightMm,
+              headingDeg,
+              tilt,
+              verticalFovDeg,
+            },
+          };
+        }
+      }
+    }
+  }
+  return best.pose;
+}
+
+/** Returns the walk pose, with upright verticals, that best frames a viewpoint of getViewpointIds. */
+export function findViewpointPose(design, viewpointId) {
+  if (!posesByDesign.has(design)) {
+    posesByDesign.set(design, {});
+  }
+  const poses = posesByDesign.get(design);
+  poses[viewpointId] ??= searchPose(design, viewpointId, null);
+  return poses[viewpointId];
+}
+
+/** Returns a good view from inside the room that looks roughly along `headingDeg`. */
+export function findInteriorPose(design, headingDeg) {
+  return searchPose(design, ROOM_VIEWPOINT, headingDeg);
+}
+
+/** Returns `{id, camera}` for every viewpoint of `design`, framed for a still. */
+export function findViewpointCameras(design) {
+  return getViewpointIds(design).map(id => ({
+    id,
+    camera: {
+      ...getWalkCamera(findViewpointPose(design, id)),
+      aspect: STILL_ASPECT,
+    },
+  }));
+}

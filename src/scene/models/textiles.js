@@ -1,0 +1,126 @@
+import {createBox, getRange} from '../geometry/box';
+import {sampleFilletedPolyline} from '../geometry/polyline';
+import {createSheet, getFractions} from '../geometry/sheet';
+
+/**
+ * Sweeps a band of cloth with rounded edges along `[0, y, z]` samples.
+ * `displace(x, sample)` returns the `[x, y, z]` offset that creases it.
+ */
+function createCloth(samples, width, thickness, displace) {
+  const half = thickness / 2;
+  const acrossFace = getFractions(10).map(
+    fraction => (fraction - 0.5) * (width - thickness),
+  );
+  const crossSection = [
+    ...acrossFace.map(x => [x, half]),
+    [width / 2, 0],
+    ...acrossFace.map(x => [-x, -half]),
+    [-width / 2, 0],
+  ];
+  // Repeating each end at zero thickness closes the cloth with a rounded hem.
+  const extendEnd = (sample, sign) => ({
+    ...sample,
+    isHem: true,
+    point: sample.point.map(
+      (value, axis) => value + sign * sample.tangent[axis] * half,
+    ),
+  });
+  const closedSamples = [
+    extendEnd(samples[0], -1),
+    ...samples,
+    extendEnd(samples[samples.length - 1], 1),
+  ];
+  const strips = crossSection.map(([x, offset]) =>
+    closedSamples.map(sample => {
+      const {point, tangent, isHem} = sample;
+      const crease = displace(x, point);
+      const lift = isHem ? 0 : offset;
+      return [
+        x + crease[0],
+        point[1] + lift * tangent[2] + crease[1],
+        point[2] - lift * tangent[1] + crease[2],
+      ];
+    }),
+  );
+  return createSheet(strips, true);
+}
+
+/** A folded towel over a bar that runs along x at `{y, z}`. */
+export function buildDrapedTowel({y, z, radius}, width, length) {
+  const thickness = 15;
+  const reach = radius + thickness / 2 + 1;
+  const path = [
+    [0, y - length * 0.84, z - reach - 1],
+    [0, y + reach, z - reach],
+    [0, y + reach, z + reach],
+    [0, y - length, z + reach + 5],
+  ];
+  const samples = sampleFilletedPolyline(path, [0, reach, reach, 0], 55);
+  const displace = (x, point) => {
+    const drop = Math.max(0, y - point[1]) / length;
+    const wave =
+      1 +
+      Math.sin(x / 31 + drop * 1.7) * 0.6 +
+      Math.sin(x / 67 - drop * 2.9 + 1) * 0.4;
+    const side = point[2] > z ? 1 : -0.4;
+    return [
+      x * -0.05 * drop + side * 5 * drop,
+      (x / width) * 12 * drop * side,
+      wave * 8 * drop * side,
+    ];
+  };
+  return {towel: [createCloth(samples, width, thickness, displace)]};
+}
+
+/** A towel folded in three, lying on y = 0 with its folds along x. */
+export function buildFoldedTowel(width, depth) {
+  const thickness = 17;
+  const [back, front] = getRange(depth - thickness);
+  const levels = [0.5, 1.52, 2.54].map(level => level * thickness);
+  const path = [
+    [0, levels[0], front - 8],
+    [0, levels[0], back],
+    [0, levels[1], back],
+    [0, levels[1], front],
+    [0, levels[2], front],
+    [0, levels[2], back + 6],
+  ];
+  const samples = sampleFilletedPolyline(path, [0, 9, 9, 9, 9, 0], 70);
+  const displace = (x, point) => [
+    Math.sin(point[1] / 9) * 3,
+    Math.sin(x / 45 + point[2] / 60) * point[1] * 0.03,
+    Math.sin(x / 70 + point[1]) * 2,
+  ];
+  return {towel: [createCloth(samples, width, thickness, displace)]};
+}
+
+/** A hand towel gathered on a hook at `[0, y, z]`. */
+export function buildHangingTowel(y, z, length) {
+  const strips = getFractions(36)
+    .slice(1)
+    .map(turn => {
+      const angle = turn * 2 * Math.PI;
+      const fold = 1 + 0.3 * Math.sin(angle * 6);
+      const hemLength = length * (1 - 0.22 * Math.abs(Math.cos(angle + 0.3)));
+      return getFractions(8).map(fraction => {
+        const drop = (1 - fraction) ** 1.5;
+        const spread = Math.sqrt(drop);
+        return [
+          Math.cos(angle) * 105 * spread * (0.85 + 0.15 * fold),
+          y + 12 - drop * hemLength,
+          z + Math.sin(angle) * z * 0.72 * spread * fold,
+        ];
+      });
+    });
+  return {towel: [createSheet(strips, true)]};
+}
+
+/** A bath mat with a border, centred on x and running from z = 0 to `depth`. */
+export function buildBathMat(width, depth) {
+  return {
+    mat: [
+      createBox(getRange(width), [-6, 8], [0, depth], {radius: 7}),
+      createBox(getRange(width - 70), [0, 14], [35, depth - 35], {radius: 7}),
+    ],
+  };
+}
