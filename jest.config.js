@@ -31,6 +31,12 @@ function createScreenProject(platform) {
     preset: `jest-expo/${platform}`,
     testMatch: ['**/*.screen.test.js'],
     transform: {'\\.mjs$': transform['\\.[jt]sx?$']},
+    // Metro compiles this component from source, where the worklets plugin recognises its callbacks.
+    moduleNameMapper: {
+      '^react-native-gesture-handler/ReanimatedSwipeable$':
+        'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+    },
+    fakeTimers: {enableGlobally: true},
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/dev/testing/setUpScreenTests.js'],
   };
