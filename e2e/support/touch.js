@@ -10,20 +10,24 @@ export async function getPoint(target) {
   return {x: x + width / 2, y: y + height / 2};
 }
 
-function interpolatePoint({from, to}, fraction) {
+function interpolatePoint({from, to}, fraction, easeX) {
   return {
-    x: from.x + (to.x - from.x) * fraction,
+    x: from.x + (to.x - from.x) * easeX(fraction),
     y: from.y + (to.y - from.y) * fraction,
   };
 }
 
-/** Moves one finger along each of `paths` (`[{from, to}]`) at once, with real touch events. */
-export async function moveTouches(page, paths, {beforeRelease} = {}) {
+/** Moves one finger along each of `paths` (`[{from, to}]`) at once, with real touch events. `easeX` curves the paths. */
+export async function moveTouches(
+  page,
+  paths,
+  {beforeRelease, easeX = fraction => fraction} = {},
+) {
   const session = await page.context().newCDPSession(page);
   async function sendTouches(type, fraction) {
     const touchPoints = paths.map((path, id) => ({
       id,
-      ...interpolatePoint(path, fraction),
+      ...interpolatePoint(path, fraction, easeX),
     }));
     await session.send('Input.dispatchTouchEvent', {type, touchPoints});
     await page.evaluate(() => new Promise(requestAnimationFrame));

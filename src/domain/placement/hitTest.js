@@ -1,4 +1,11 @@
-import {getDistanceToBoundary, isPointInPolygon} from 'domain/geometry/polygon';
+import {
+  doConvexPolygonsOverlap,
+  getDistanceToBoundary,
+  isPointInPolygon,
+} from 'domain/geometry/polygon';
+import {FLOOR} from 'domain/tiling/tileAreas';
+import {findNearestWall} from './containment';
+import {getRootItem} from './family';
 
 /**
  * Returns the items that a touch at `point` could mean, most likely first. An item
@@ -31,8 +38,30 @@ export function findItemsAtPoint(items, point, touchSizeMm) {
     .map(hit => hit.item);
 }
 
-/** Returns the id to select after a tap on `hitItems`: repeated taps step through a stack. */
-export function getNextSelectedId(hitItems, selectedId) {
-  const selectedIndex = hitItems.findIndex(item => item.id === selectedId);
-  return hitItems[(selectedIndex + 1) % hitItems.length]?.id ?? null;
+/** Returns the id to select after a tap on the items with `hitIds`: repeated taps step through a stack. */
+export function getNextSelectedId(hitIds, selectedId) {
+  return hitIds[(hitIds.indexOf(selectedId) + 1) % hitIds.length] ?? null;
+}
+
+/** Returns the id of the wall within `wallReachMm` of the point or behind it, and otherwise FLOOR. */
+export function findSurfaceAtPoint(outline, point, wallReachMm) {
+  'worklet';
+  const isOverFloor =
+    isPointInPolygon(point, outline.vertices) &&
+    getDistanceToBoundary(point, outline.vertices) > wallReachMm;
+  return isOverFloor ? FLOOR : findNearestWall(point, outline).id;
+}
+
+/** Returns the item's family and whatever is above or below it, lowest first. */
+export function findStackedItems(items, item) {
+  const root = getRootItem(items, item);
+  const overlappingItems = items.filter(other =>
+    doConvexPolygonsOverlap(other.footprint, root.footprint),
+  );
+  const roots = new Set(
+    overlappingItems.map(other => getRootItem(items, other)),
+  );
+  return items
+    .filter(other => roots.has(getRootItem(items, other)))
+    .sort((a, b) => a.bottomMm - b.bottomMm || a.topMm - b.topMm);
 }

@@ -26,8 +26,8 @@ test('a thin mirror is hit from beside it', () => {
 });
 
 test('repeated taps step through a stack', () => {
-  expect(getNextSelectedId([basin, vanity], basin.id)).toBe(vanity.id);
-  expect(getNextSelectedId([basin, vanity], vanity.id)).toBe(basin.id);
+  expect(getNextSelectedId([basin.id, vanity.id], basin.id)).toBe(vanity.id);
+  expect(getNextSelectedId([basin.id, vanity.id], vanity.id)).toBe(basin.id);
 });
 
 test('a tap on the floor selects nothing', () => {

@@ -1,0 +1,72 @@
+import {
+  dragCard,
+  findCard,
+  getFloorPoint,
+  getPlanItem,
+  selectPlanItem,
+  tapCard,
+} from '../steps/planner';
+import {test} from '../support/fixtures';
+
+const EMPTY_ROOM = {
+  wallLengthsMm: [2400, 1900, 2400, 1900],
+  openings: [
+    {type: 'door', wall: 2, offsetMm: 738},
+    {type: 'window', wall: 0, offsetMm: 600},
+  ],
+};
+
+test('furnished plan', async ({app, account, saveScreenshot}) => {
+  await account.seedProject('family');
+  await app.signIn(account);
+  await app.openProject();
+  await getPlanItem(app, 'wcWallHung').waitFor();
+  await saveScreenshot('planner');
+  await selectPlanItem(app, 'vanityWallHung');
+  await app.getField('Width').waitFor();
+  await saveScreenshot('planner-product');
+  await app.getField('From back wall').fill('300');
+  await saveScreenshot('planner-refused-value');
+  await app.getField('From back wall').blur();
+  await app.tap('Close');
+  await app.drag(
+    await getFloorPoint(app, 0.9, 0.58),
+    await getFloorPoint(app, 0.4, 0.2),
+    {beforeRelease: () => saveScreenshot('planner-drag-blocked')},
+  );
+  await app.pinch(await getFloorPoint(app, 0.3, 0.6), 2);
+  await saveScreenshot('planner-zoomed');
+});
+
+test('empty plan', async ({app, account, saveScreenshot}) => {
+  await account.seedCatalogue();
+  await account.seedProject(EMPTY_ROOM);
+  await app.signIn(account);
+  await app.openProject();
+  await app.getButton('Suggest a layout').waitFor();
+  await saveScreenshot('planner-empty');
+  await dragCard(app, {
+    category: 'Bath',
+    name: 'Single-ended bath',
+    to: [0.5, 0.2],
+    beforeRelease: () => saveScreenshot('planner-drag'),
+  });
+  await app.tap('Close');
+  await dragCard(app, {
+    category: 'WC',
+    name: 'Close-coupled WC',
+    to: [0.6, 0.8],
+  });
+  await saveScreenshot('planner-warning');
+  await app.tap('Close');
+  await dragCard(app, {
+    category: 'Tiles',
+    name: '[^,]+',
+    to: [0.01, 0.6],
+    beforeRelease: () => saveScreenshot('planner-drag-tile'),
+  });
+  await findCard(app, 'Boxing', 'Pipe box');
+  await saveScreenshot('planner-boxing');
+  await tapCard(app, 'Boxing', 'Pipe box');
+  await saveScreenshot('planner-obstacle');
+});

@@ -1,0 +1,104 @@
+import {memo} from 'react';
+import {View} from 'react-native';
+import {GestureDetector} from 'react-native-gesture-handler';
+import Animated, {useAnimatedStyle} from 'react-native-reanimated';
+import Svg from 'react-native-svg';
+import {PlanLayers} from 'drawings/plan/PlanLayers';
+import {RefusalMarks, SelectionMarks} from 'drawings/plan/SelectionMarks';
+import strings from 'localization/en';
+import {styles} from './styles';
+
+/** A zoomed plan is drawn this far beyond the canvas, so that a pan does not reveal its edge. */
+const OVERSCAN_PX = 200;
+
+const StaticPlan = memo(function StaticPlanSvg({
+  design,
+  scale,
+  offsetX,
+  offsetY,
+  width,
+  height,
+}) {
+  return (
+    <Svg testID="plan-drawing" width={width} height={height}>
+      <PlanLayers design={design} viewport={{scale, offsetX, offsetY}} />
+    </Svg>
+  );
+});
+
+/**
+ * Draws the plan at `viewport`, and shows it at the drag's live viewport. The inner layer
+ * undoes `viewport` in the same React commit that redraws the plan, so the two never disagree.
+ */
+export function PlanCanvas({
+  design,
+  size,
+  viewport,
+  isFitted,
+  selectedItem,
+  attempt,
+  drag,
+  gesture,
+}) {
+  const {liveViewport, subject} = drag;
+  const overscanPx = isFitted ? 0 : OVERSCAN_PX;
+  const drawingSize = {
+    width: size.width + 2 * overscanPx,
+    height: size.height + 2 * overscanPx,
+  };
+  const drawingViewport = {
+    scale: viewport.scale,
+    offsetX: viewport.offsetX + overscanPx,
+    offsetY: viewport.offsetY + overscanPx,
+  };
+
+  const liveStyle = useAnimatedStyle(() => {
+    const {scale, offsetX, offsetY} = liveViewport.get();
+    return {transform: [{translateX: offsetX}, {translateY: offsetY}, {scale}]};
+  });
+  const inverseStyle = {
+    transform: [
+      {scale: 1 / viewport.scale},
+      {translateX: -drawingViewport.offsetX},
+      {translateY: -drawingViewport.offsetY},
+    ],
+  };
+  const marksStyle = useAnimatedStyle(() => ({
+    opacity: subject.get() === null ? 1 : 0,
+  }));
+
+  return (
+    <GestureDetector gesture={gesture}>
+      <View
+        accessible
+        role="img"
+        aria-label={strings.planner.planLabel}
+        collapsable={false}
+        style={styles.canvas}>
+        <Animated.View style={[styles.layer, drawingSize, liveStyle]}>
+          <View style={[styles.layer, drawingSize, inverseStyle]}>
+            <StaticPlan design={design} {...drawingViewport} {...drawingSize} />
+            {(selectedItem || attempt) && (
+              <Animated.View style={[styles.layer, marksStyle]}>
+                <Svg {...drawingSize}>
+                  {attempt ? (
+                    <RefusalMarks
+                      items={attempt.refusal.attemptedItems}
+                      viewport={drawingViewport}
+                    />
+                  ) : (
+                    <SelectionMarks
+                      design={design}
+                      item={selectedItem}
+                      viewport={drawingViewport}
+                    />
+                  )}
+                </Svg>
+              </Animated.View>
+            )}
+          </View>
+        </Animated.View>
+      </View>
+    </GestureDetector>
+  );
+}

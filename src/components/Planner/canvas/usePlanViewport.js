@@ -1,0 +1,64 @@
+import {useCallback, useEffect, useMemo, useState} from 'react';
+import {useSharedValue, withTiming} from 'react-native-reanimated';
+import {fitRoomViewport} from 'drawings/room/roomViewport';
+import {MOTION_DURATION_MS} from 'theme';
+import {getViewportLimits, zoomViewport} from './viewportMath';
+
+const ZOOM_STEP = 1.5;
+const MIN_WIDE_CANVAS_PX = 600;
+const WIDE_PADDING = {top: 64, right: 76, bottom: 56, left: 76};
+const NARROW_PADDING = {top: 44, right: 40, bottom: 40, left: 40};
+
+/**
+ * `viewport` is what the plan is drawn at. `liveViewport` follows a pinch or pan on the
+ * UI thread, and `commitViewport` redraws the plan when the gesture ends. The room is
+ * fitted again when the canvas changes size, so that a sheet or keyboard hides none of it.
+ */
+export function usePlanViewport({outline, openings}, size) {
+  const [userView, setUserView] = useState(null);
+  const fittedViewport = useMemo(
+    () =>
+      fitRoomViewport(
+        outline,
+        openings,
+        size,
+        size.width < MIN_WIDE_CANVAS_PX ? NARROW_PADDING : WIDE_PADDING,
+      ),
+    [outline, openings, size],
+  );
+  const limits = useMemo(
+    () => getViewportLimits(fittedViewport, outline.bounds, size),
+    [fittedViewport, outline, size],
+  );
+  const isFitted = userView?.size !== size;
+  const viewport = isFitted ? fittedViewport : userView.viewport;
+  const liveViewport = useSharedValue(viewport);
+
+  const {scale, offsetX, offsetY} = viewport;
+  useEffect(() => {
+    liveViewport.set(
+      withTiming({scale, offsetX, offsetY}, {duration: MOTION_DURATION_MS}),
+    );
+  }, [liveViewport, scale, offsetX, offsetY]);
+
+  const commitViewport = useCallback(
+    nextViewport => setUserView({viewport: nextViewport, size}),
+    [size],
+  );
+
+  function zoomBy(factor) {
+    const centre = {x: size.width / 2, y: size.height / 2};
+    commitViewport(zoomViewport(viewport, factor, centre, centre, limits));
+  }
+
+  return {
+    viewport,
+    liveViewport,
+    limits,
+    isFitted,
+    commitViewport,
+    zoomIn: () => zoomBy(ZOOM_STEP),
+    zoomOut: () => zoomBy(1 / ZOOM_STEP),
+    fitRoom: () => setUserView(null),
+  };
+}
