@@ -10,7 +10,7 @@ import {styles} from './styles';
 export function ProductPreview({product, photoUri}) {
   const formatPrice = useFormatMoney();
   const {unit, unitPrice} = getSalesUnit(product);
-  const {form, formatPriceUnit, formatCardSize} = strings.catalogue;
+  const {form, formatPriceUnit, formatFullSize} = strings.catalogue;
   return (
     <View role="group" aria-label={form.preview} style={styles.preview}>
       <ProductPicture
@@ -23,9 +23,7 @@ export function ProductPreview({product, photoUri}) {
           {product.name || strings.shapes[product.shapeId]}
         </Text>
         <Text variant="caption" color="textSecondary">
-          {product.category === 'tile'
-            ? `${formatCardSize(product)} ${strings.common.millimetres}`
-            : strings.parts.formatSize(product)}
+          {formatFullSize(product)}
         </Text>
         <Text
           variant="label"

@@ -1,3 +1,5 @@
+import parts from './parts';
+
 const formatCount = (count, singular, plural = `${singular}s`) =>
   `${count.toLocaleString('en-GB')} ${count === 1 ? singular : plural}`;
 
@@ -13,6 +15,10 @@ export default {
   searchAllCategories: 'Search all categories',
   formatCardSize: ({category, widthMm, depthMm, heightMm}) =>
     `${widthMm}×${UPRIGHT_CATEGORIES.includes(category) ? heightMm : depthMm}`,
+  formatFullSize: product =>
+    product.category === 'tile'
+      ? `${product.widthMm} × ${product.heightMm} mm`
+      : parts.formatSize(product),
   formatPriceUnit: unit => (unit === 'each' ? '' : `/${unit}`),
   formatSource: ({code, supplier, clientModifiedAt}) =>
     [code, supplier].filter(Boolean).join(' · ') ||
