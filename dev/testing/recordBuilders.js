@@ -1,6 +1,11 @@
 import {createId} from 'domain/ids';
 import {putRecord} from 'domain/recordChanges';
 
+export const BATH_ROOM_SPEC = {
+  wallLengthsMm: [2400, 1800, 2400, 1800],
+  items: [{shapeId: 'bathSingleEnded', wall: 0, offsetMm: 0}],
+};
+
 export function buildProject(fields) {
   return {
     id: createId(),

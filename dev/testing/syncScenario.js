@@ -3,14 +3,9 @@ import {applyDesignEdit} from 'store/design/actions';
 import {writeRecords} from 'store/records/actions';
 import {selectProjectRecords} from 'store/records/selectors';
 import {buildDemoDesign} from '../demo/buildDemoDesign';
-import {buildDesignChanges} from './recordBuilders';
+import {BATH_ROOM_SPEC, buildDesignChanges} from './recordBuilders';
 import {launchTestDevice, requestSession} from './testDevice';
 import {startTestServer} from './testServer';
-
-const BATH_ROOM_SPEC = {
-  wallLengthsMm: [2400, 1800, 2400, 1800],
-  items: [{shapeId: 'bathSingleEnded', wall: 0, offsetMm: 0}],
-};
 
 /**
  * Runs one test server for the calling test file, and returns `createScenario`.

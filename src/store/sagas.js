@@ -7,7 +7,7 @@ import {runSubscriptionSaga} from './subscription/saga';
 import {runDeviceEventsSaga} from './sync/deviceEvents';
 import {runSyncSaga} from './sync/saga';
 
-/** These run while an account is open. Connectivity comes first, since the others read it. */
+/** These run while an account is open. */
 const ACCOUNT_SAGAS = [
   runDeviceEventsSaga,
   runSubscriptionSaga,

@@ -27,21 +27,21 @@ const APPEARANCES = {
   synced: {Icon: CloudCheck, color: 'textSecondary'},
 };
 
-/** Whether edits are saved on the device and, with `isDetailed`, how many await upload. */
-export function SyncIndicator({isDetailed = false}) {
+/** Whether edits are saved on the device and, unless `isCompact`, how many await upload. */
+export function SyncIndicator({isCompact = false}) {
   const status = useSelector(selectSyncStatus);
   const pendingCount = useSelector(selectPendingCount);
   const rejectedCount = useSelector(selectRejectedCount);
   const {Icon, color} = APPEARANCES[status];
-  const text = isDetailed
-    ? strings.sync.detailedStatuses[status]({pendingCount, rejectedCount})
-    : strings.sync.shortStatuses[status];
+  const text = isCompact
+    ? strings.sync.shortStatuses[status]
+    : strings.sync.detailedStatuses[status]({pendingCount, rejectedCount});
 
   return (
-    <View style={[styles.indicator, !isDetailed && styles.shortIndicator]}>
+    <View style={[styles.indicator, isCompact && styles.shortIndicator]}>
       <Icon size={16} color={colors[color]} />
       <Text
-        variant={isDetailed ? 'label' : 'caption'}
+        variant={isCompact ? 'caption' : 'label'}
         color={color}
         numberOfLines={2}
         style={styles.indicatorText}>

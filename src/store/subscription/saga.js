@@ -12,6 +12,7 @@ import {
 } from 'redux-saga/effects';
 import {selectToken} from '../session/selectors';
 import {renewToken} from '../session/slice';
+import {waitForConnectivityReport} from '../sync/deviceEvents';
 import {selectIsOnline} from '../sync/selectors';
 import {failSync, requestSync, setServerOffset} from '../sync/slice';
 import {
@@ -89,6 +90,7 @@ export function* runSubscriptionSaga() {
     [requestSync, renewToken, setServerOffset, isPaymentRequired],
     buffers.sliding(1),
   );
+  yield call(waitForConnectivityReport);
   while (true) {
     yield call(checkStatus);
     yield race([take(triggers), delay(CHECK_INTERVAL_MS)]);

@@ -1,7 +1,8 @@
 import {buffers, eventChannel} from 'redux-saga';
 import {call, getContext, put, select, take, all} from 'redux-saga/effects';
-import {selectIsOnline} from './selectors';
 import {requestSync, setIsOnline} from './slice';
+
+const selectReportedConnectivity = state => state.sync.isOnline;
 
 function* watchService(service, handleValue) {
   const values = eventChannel(
@@ -18,8 +19,11 @@ function* watchService(service, handleValue) {
 }
 
 function* handleNetworkChange(isOnline) {
-  if (isOnline !== (yield select(selectIsOnline))) {
+  const wasOnline = yield select(selectReportedConnectivity);
+  if (isOnline !== wasOnline) {
     yield put(setIsOnline(isOnline));
+  }
+  if (wasOnline === !isOnline) {
     yield put(requestSync());
   }
 }
@@ -37,4 +41,11 @@ export function* runDeviceEventsSaga() {
     call(watchService, network, handleNetworkChange),
     call(watchService, appState, handleAppStateChange),
   ]);
+}
+
+/** Returns once the network service has said whether the device is online. */
+export function* waitForConnectivityReport() {
+  if ((yield select(selectReportedConnectivity)) === null) {
+    yield take(setIsOnline);
+  }
 }

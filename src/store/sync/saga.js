@@ -13,6 +13,7 @@ import {
 import {retryRejectedRecords, storeLocalVersions} from '../records/actions';
 import {getApi} from '../session/apiAccess';
 import {renewToken} from '../session/slice';
+import {waitForConnectivityReport} from './deviceEvents';
 import {pullChanges} from './pull';
 import {pushPendingRecords} from './push';
 import {restampPendingRecords} from './restamp';
@@ -86,6 +87,7 @@ export function* runSyncSaga() {
     buffers.sliding(1),
   );
   const edits = yield actionChannel(storeLocalVersions, buffers.sliding(1));
+  yield call(waitForConnectivityReport);
   let failureCount = 0;
   while (true) {
     yield flush(requests);

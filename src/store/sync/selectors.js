@@ -6,7 +6,7 @@ import {
 import {COLLECTIONS, getVersion} from '../records/documents';
 import {selectIsTokenExpired} from '../session/selectors';
 
-export const selectIsOnline = state => state.sync.isOnline;
+export const selectIsOnline = state => state.sync.isOnline !== false;
 
 export const selectIsSyncing = state => state.sync.isSyncing;
 

@@ -12,7 +12,8 @@ const syncSlice = createSlice({
     /** Server time minus device time. */
     serverOffsetMs: 0,
     lastSyncedAtMs: null,
-    isOnline: true,
+    /** Null until the network service has reported. */
+    isOnline: null,
     isSyncing: false,
     /** The ApiError code that ended the latest sync, or null. */
     failureCode: null,
