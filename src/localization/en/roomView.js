@@ -1,1 +1,41 @@
-export default {};
+export default {
+  picture: '3D view of the room',
+  loading: 'Building the room…',
+  modes: {orbit: 'Orbit', walk: 'Walk'},
+  viewpoints: {
+    room: 'Whole room',
+    bath: 'Bath',
+    shower: 'Shower',
+    basin: 'Basin',
+    wc: 'WC',
+  },
+  capture: 'Capture image',
+  plan: wallLabel => `Plan, looking towards wall ${wallLabel}`,
+  planHint: 'Tap a spot on the floor to stand there',
+  hints: {
+    orbit: 'Drag to turn the room. Pinch to zoom.',
+    walk: 'Drag up to walk and sideways to turn. Use two fingers to look up or down.',
+  },
+  appearance: 'Light and paint',
+  lighting: 'Lighting',
+  lightingOptions: {daylight: 'Daylight', evening: 'Evening'},
+  props: 'Towels and ornaments',
+  propsDescription: 'For the picture only; not in the quote.',
+  paint: 'Wall paint',
+  paintColours: {
+    chalk: 'Chalk',
+    linen: 'Linen',
+    pebble: 'Pebble',
+    blush: 'Blush',
+    mist: 'Mist',
+    sage: 'Sage',
+    clay: 'Clay',
+    forest: 'Forest',
+    ink: 'Ink',
+    charcoal: 'Charcoal',
+  },
+  errorTitle: 'The 3D view could not start',
+  errorMessage:
+    'Your design is safe. Close other apps to free some memory, then try again.',
+  retry: 'Try again',
+};

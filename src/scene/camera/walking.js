@@ -101,16 +101,17 @@ export function findStandingPoints(design) {
   return points.length > 0 ? points : [interiorPoint];
 }
 
-/** Stands just inside the door, or as near to it as the items allow, facing the room. */
-export function getEntrancePose(design) {
-  const {bounds, interiorPoint} = design.outline;
-  const entrance = getDoorways(design)[0] ?? {
-    x: interiorPoint.x,
-    y: bounds.maxY,
-  };
-  const position = findStandingPoints(design).reduce((best, point) =>
-    getDistance(point, entrance) < getDistance(best, entrance) ? point : best,
-  );
+/** Stands at `point`, or at the nearest free point, facing the middle of the room. */
+export function getPoseNear(point, design) {
+  const {interiorPoint} = design.outline;
+  const position =
+    getClearance(point, design) >= WALKER_RADIUS_MM
+      ? point
+      : findStandingPoints(design).reduce((best, candidate) =>
+          getDistance(candidate, point) < getDistance(best, point)
+            ? candidate
+            : best,
+        );
   const isAtCentre = getDistance(position, interiorPoint) < 1;
   return {
     mode: WALK,
@@ -122,4 +123,13 @@ export function getEntrancePose(design) {
     tilt: -0.5,
     verticalFovDeg: 76,
   };
+}
+
+/** Stands just inside the door; in a room without one, at the front wall. */
+export function getEntrancePose(design) {
+  const {bounds, interiorPoint} = design.outline;
+  return getPoseNear(
+    getDoorways(design)[0] ?? {x: interiorPoint.x, y: bounds.maxY},
+    design,
+  );
 }

@@ -27,14 +27,14 @@ export const LIGHTING_PRESETS = {
     windowShare: 0.55,
     windowColour: [0.95, 1, 1.07],
     lampColour: [1.04, 0.99, 0.93],
-    windowEmission: [1.5, 1.62, 1.78],
+    windowEmission: [2.3, 2.45, 2.7],
   },
   evening: {
     level: 0.56,
     windowShare: 0.02,
     windowColour: [0.45, 0.8, 2],
     lampColour: [1.2, 0.96, 0.72],
-    windowEmission: [0.05, 0.1, 0.26],
+    windowEmission: [0.06, 0.12, 0.32],
   },
 };
 

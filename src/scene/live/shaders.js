@@ -190,7 +190,7 @@ export const ROOM_SHADERS = {
     ${LIGHTMAP_CHUNK}
     ${PROBE_CHUNK}
     const float MAX_PROBE_LEVEL = 6.5;
-    const float PROBE_EMISSION_GAIN = 4.0;
+    const float PROBE_EMISSION_GAIN = 3.0;
     uniform mediump sampler2D lightmap;
     uniform vec3 eyePosition;
     uniform bool isProbePass;

@@ -1,0 +1,149 @@
+import {Canvas, useFrame, useThree} from '@react-three/fiber/native';
+import {memo, useEffect, useRef} from 'react';
+import {WebGLRenderer} from 'three';
+import {colors} from 'theme';
+import {createLiveRenderer} from './createLiveRenderer';
+
+const COLOURS = {
+  background: colors.background,
+  capColour: colors.wall,
+  sideColour: colors.border,
+};
+
+/** Any priority above 0 replaces the library's own drawing. */
+const FRAME_PRIORITY = 1;
+
+const plainRenderFunctions = new WeakMap();
+
+function createRenderer({canvas}) {
+  const renderer = new WebGLRenderer({
+    canvas,
+    antialias: true,
+    powerPreference: 'high-performance',
+  });
+  renderer.debug.onShaderError = (
+    gl,
+    program,
+    vertexShader,
+    fragmentShader,
+  ) => {
+    const logs = [
+      gl.getProgramInfoLog(program),
+      gl.getShaderInfoLog(vertexShader),
+      gl.getShaderInfoLog(fragmentShader),
+    ];
+    throw new Error(`A live view program failed to link: ${logs.join('\n')}`);
+  };
+  plainRenderFunctions.set(renderer, renderer.render);
+  return renderer;
+}
+
+/** The native Canvas presents after every `render`, which would show unfinished frames between offscreen passes. */
+function restorePlainRender({gl: renderer}) {
+  renderer.render = plainRenderFunctions.get(renderer);
+}
+
+function LiveScene({
+  design,
+  description,
+  controller,
+  isPaused,
+  onStatusChange,
+  onError,
+}) {
+  const {gl: renderer, invalidate, size} = useThree();
+  const frame = useRef({
+    live: null,
+    description: null,
+    isDirty: true,
+    isPaused,
+    status: null,
+  }).current;
+
+  useEffect(() => {
+    frame.isPaused = isPaused;
+    frame.isDirty = true;
+    invalidate();
+  }, [frame, invalidate, isPaused, description, size]);
+
+  useEffect(
+    () =>
+      controller.subscribe(() => {
+        frame.isDirty = true;
+        invalidate();
+      }),
+    [controller, frame, invalidate],
+  );
+
+  useEffect(
+    () => () => {
+      frame.live?.dispose();
+      Object.assign(frame, {live: null, description: null});
+    },
+    [frame],
+  );
+
+  function drawFrame() {
+    // A paused view is replaced on resuming, so a load that ends during the pause can wait forever.
+    const waitUntilDrawable = () => frame.isPaused && new Promise(() => {});
+    frame.live ??= createLiveRenderer(renderer, {
+      colours: COLOURS,
+      onInvalidate: invalidate,
+      waitUntilDrawable,
+    });
+    const {live} = frame;
+    if (frame.description !== description) {
+      frame.description = description;
+      frame.isDirty = true;
+      live.setRoom(design, description);
+    } else if (live.refine()) {
+      frame.isDirty = true;
+    }
+    if (frame.isDirty) {
+      live.draw(
+        controller.advance(design, size.width / size.height, Date.now()),
+      );
+      renderer.getContext().endFrameEXP();
+      frame.isDirty = controller.isMoving();
+    }
+    const status = frame.isDirty || !live.isRefined() ? 'refining' : 'ready';
+    if (status === 'refining') {
+      invalidate();
+    }
+    if (status !== frame.status) {
+      frame.status = status;
+      onStatusChange(status);
+    }
+  }
+
+  useFrame(() => {
+    try {
+      if (!frame.isPaused) {
+        drawFrame();
+      }
+    } catch (error) {
+      // The frame loop runs outside React, where no error boundary would see this.
+      frame.isPaused = true;
+      onError(error);
+    }
+  }, FRAME_PRIORITY);
+
+  return null;
+}
+
+/**
+ * Draws `description` on demand from the controller's camera. It makes no GL call
+ * while `isPaused`; mount a new one to resume, since the context may be gone.
+ * `onStatusChange` receives 'refining' from the first frame and 'ready' when idle.
+ */
+export const LiveView = memo(function LiveViewCanvas(props) {
+  return (
+    <Canvas
+      frameloop="demand"
+      gl={createRenderer}
+      onCreated={restorePlainRender}
+      pointerEvents="none">
+      <LiveScene {...props} />
+    </Canvas>
+  );
+});
