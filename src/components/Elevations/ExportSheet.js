@@ -14,7 +14,7 @@ import {EXPORT_SIZES, exportStyles as styles} from './exportStyles';
 
 const text = strings.elevations;
 
-function TitleBlock({projectId, title, subtitle}) {
+export function TitleBlock({projectId, title, subtitle}) {
   const {clock} = useServices();
   const {customerName, roomName, siteRef} = useSelector(state =>
     selectProject(state, projectId),
