@@ -1,0 +1,34 @@
+/** Adds a product from the Catalogue screen. `fields` maps field labels to text. */
+export async function addProduct(app, category, fields) {
+  await app.tap(category);
+  await app.tap('Add product');
+  for (const [label, text] of Object.entries(fields)) {
+    await app.fill(label, text);
+  }
+  await app.tap('Save product');
+}
+
+export function getProductCard(app, name) {
+  return app.getButton(new RegExp(`^${name}, `));
+}
+
+/** Taps `buttonName` and answers the file chooser with a path or `{name, mimeType, buffer}`. */
+export async function chooseFile(app, buttonName, file) {
+  const chooserPromise = app.page.waitForEvent('filechooser');
+  await app.tap(buttonName);
+  await (await chooserPromise).setFiles(file);
+}
+
+/** Opens the import screen from the Catalogue, and chooses a CSV file made of `lines`. */
+export async function choosePriceList(app, lines) {
+  await app.tap('Import a price list');
+  await chooseFile(app, 'Choose a file', buildCsvFile(lines));
+}
+
+export function buildCsvFile(lines) {
+  return {
+    name: 'prices.csv',
+    mimeType: 'text/csv',
+    buffer: Buffer.from(lines.join('\r\n')),
+  };
+}
