@@ -31,6 +31,8 @@ function createMaterial({name, kind, colour, roughness, metalness}, maps) {
     color: maps.map ? 0xffffff : new Color(...colour),
     roughness: maps.roughnessMap ? 1 : roughness,
     metalness,
+    // glTF has one texture for both, and the exporter cannot merge data textures.
+    metalnessMap: maps.roughnessMap ?? null,
     emissive: maps.emissiveMap ? 0xffffff : 0,
     emissiveIntensity: maps.emissiveMap ? EMISSION_RANGE : 1,
     transparent: kind === 'glass',

@@ -1,7 +1,7 @@
 import {METER_STOPS} from './passes/meterShader';
 
 /** The radiance, before tone mapping, of a white surface in the metered light. */
-const TARGET_ILLUMINATION = {daylight: 0.92, evening: 0.72};
+const TARGET_ILLUMINATION = {daylight: 0.84, evening: 0.68};
 /** Metering on the brighter surfaces keeps white ceramics from clipping. */
 const METERED_QUANTILE = 0.7;
 /** The share of a colour cast from the room's surfaces that is removed. */

@@ -1,10 +1,10 @@
+import {STILL_ASPECT} from 'scene/camera/poses';
 import {createSurfaceResources} from 'scene/surface/createSurfaceResources';
 import {createFramePasses} from './createFrame';
 import {createGpu} from './createGpu';
 import {createIlluminationCache} from './createIlluminationCache';
 import {createScheduler} from './createScheduler';
 import {packGeometry} from './geometry/packGeometry';
-import {STILL_ASPECT} from './planStill';
 import {runSelfTest} from './runSelfTest';
 import {
   getCameraUniforms,

@@ -1,7 +1,7 @@
 import {MathUtils} from 'three';
+import {STILL_ASPECT} from 'scene/camera/poses';
 import {LIGHTING_SCALE} from './passes/lightingShaders';
 
-export const STILL_ASPECT = 4 / 3;
 /** Keeps both sides even, and whole at half resolution. */
 const WIDTH_STEP_PX = 8;
 /** The image grows only while this many samples still fit the time. */

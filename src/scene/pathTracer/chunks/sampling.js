@@ -33,8 +33,8 @@ uint getNextSeed() {
   return dimensionSeed ^ dimensionSeed >> 15;
 }
 
-void startSampling(uint seed) {
-  uvec2 p = uvec2(gl_FragCoord.xy) & 255u;
+void startSampling(vec2 pixel, uint seed) {
+  uvec2 p = uvec2(pixel) & 255u;
   p = (p | p << 4) & 0x0f0fu;
   p = (p | p << 2) & 0x3333u;
   p = (p | p << 1) & 0x5555u;

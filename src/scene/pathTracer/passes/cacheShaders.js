@@ -14,7 +14,7 @@ layout(location = 1) out uvec4 cacheSample;
 const float RESTART_PROBABILITY = 0.03;
 
 void main() {
-  startSampling(uint(sampleIndex) * 7919u + 1u);
+  startSampling(gl_FragCoord.xy, uint(sampleIndex) * 7919u + 1u);
   Point point = unpackPoint(texelFetch(walkPoints, ivec2(gl_FragCoord.xy), 0));
   // Restarting at the camera frees walks that have leaked into a closed shape.
   bool isRestart = sample1D() < RESTART_PROBABILITY || sampleIndex == 0 || !isSurface(point);

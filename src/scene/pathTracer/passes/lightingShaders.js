@@ -24,7 +24,7 @@ layout(location = 0) out vec4 moments;
 layout(location = 1) out vec4 gradient;
 
 void main() {
-  startSampling(2u);
+  startSampling(gl_FragCoord.xy, 2u);
   Point point = unpackPoint(texelFetch(guidePoints, ivec2(gl_FragCoord.xy), 0));
   moments = vec4(0.0);
   gradient = vec4(0.0);

@@ -21,7 +21,7 @@ uniform float emissionScale;
 layout(location = 0) out vec4 diffuse;
 layout(location = 1) out vec4 specular;
 
-const float FILTER_RADIUS = 0.85;
+const float FILTER_RADIUS = 1.0;
 // Above this roughness a dielectric's reflection is as wide as the illumination.
 const float MATT_ROUGHNESS = 0.58;
 const float NEGLIGIBLE_HIGHLIGHT = 0.004;
@@ -76,8 +76,10 @@ vec3 faceViewer(vec3 normal, vec3 view) {
 }
 
 void main() {
-  startSampling(3u);
+  // All pixels share one offset, which leaves straight edges free of noise.
+  startSampling(vec2(0.0), 3u);
   vec2 u = sample2D() * 2.0 - 1.0;
+  startSampling(gl_FragCoord.xy, 4u);
   vec2 pixel = gl_FragCoord.xy + FILTER_RADIUS * sign(u) * (1.0 - sqrt(1.0 - abs(u)));
   CameraPath path = traceCameraPath(pixel, sample1D());
   Point point = Point(path.triangle.point.position, path.smoothNormal);
