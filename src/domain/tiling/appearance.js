@@ -56,11 +56,10 @@ export function getBrightness(colour) {
   return ((value >> 16) + ((value >> 8) & 255) + (value & 255)) / (3 * 255);
 }
 
-/** Returns the grout colour whose brightness is nearest to the tile's. */
-export function findMatchingGroutColour(product) {
-  const tileBrightness = getBrightness(getTileAppearance(product).colour);
-  const getDifference = colour =>
-    Math.abs(getBrightness(colour) - tileBrightness);
+/** Returns the entry of GROUT_COLOURS whose brightness is nearest to that of colour. */
+export function findNearestGroutColour(colour) {
+  const getDifference = groutColour =>
+    Math.abs(getBrightness(groutColour) - getBrightness(colour));
   return Object.values(GROUT_COLOURS).sort(
     (a, b) => getDifference(a) - getDifference(b),
   )[0];

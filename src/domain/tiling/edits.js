@@ -1,7 +1,11 @@
 /** Tiling edits. Each returns record changes for applyDesignEdit. */
 import {createId} from 'domain/ids';
 import {putRecord, removeRecord} from 'domain/recordChanges';
-import {GROUT_COLOURS, findMatchingGroutColour} from './appearance';
+import {
+  GROUT_COLOURS,
+  findNearestGroutColour,
+  getTileAppearance,
+} from './appearance';
 import {getColumnKey, getCourseKey, getPatternShape} from './settingOut';
 import {getNetArea, getSurfaceLayout} from './surfaceLayout';
 import {
@@ -102,7 +106,7 @@ export function addTileArea(
     bondOffset: 'half',
     groutColour:
       surfaceId === FLOOR
-        ? findMatchingGroutColour(product)
+        ? findNearestGroutColour(getTileAppearance(product).colour)
         : GROUT_COLOURS.white,
     shiftXMm: 0,
     shiftYMm: 0,

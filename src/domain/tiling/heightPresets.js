@@ -1,11 +1,15 @@
-import {getAreaBounds, getAreaExtentFields, getWallBounds} from './tileAreas';
+import {
+  getAreaBounds,
+  getAreaExtentFields,
+  getSurfaceAreas,
+  getWallBounds,
+} from './tileAreas';
 import {findItemsAgainstWall} from './wallItems';
-
-export const HEIGHT_PRESETS = ['splashback', 'half', 'full'];
 
 const HALF_HEIGHT_MM = 1200;
 const BASIN_RIM_HEIGHT_MM = 850;
 const SPLASHBACK_HEIGHT_MM = 300;
+const FEATURE_WIDTH_MM = 900;
 const SPLASHBACK_CATEGORIES = ['vanity', 'basin', 'bath'];
 
 /** Returns the preset that describes a wall area's heights, or null. */
@@ -39,7 +43,7 @@ function getSplashbackBounds(design, wall) {
   return {minX, maxX, minY, maxY: minY + SPLASHBACK_HEIGHT_MM};
 }
 
-/** Returns the fields that give a wall area one of HEIGHT_PRESETS. */
+/** Returns the fields that give a wall area a preset: 'splashback', 'half' or 'full'. */
 export function getHeightPresetFields(design, wall, area, preset) {
   const wallBounds = getWallBounds(design, wall);
   if (preset === 'splashback') {
@@ -53,6 +57,28 @@ export function getHeightPresetFields(design, wall, area, preset) {
       minY: 0,
       maxY: preset === 'half' ? HALF_HEIGHT_MM : wallBounds.maxY,
     },
+    wallBounds,
+  );
+}
+
+/** Returns the extent of a further area: the bare wall above the others, or else a central strip. */
+export function getAdditionalAreaFields(design, wall) {
+  const wallBounds = getWallBounds(design, wall);
+  const tiledHeightMm = Math.max(
+    0,
+    ...getSurfaceAreas(design, wall.id).map(area => area.toHeightMm),
+  );
+  if (tiledHeightMm < wallBounds.maxY) {
+    return getAreaExtentFields(
+      {...wallBounds, minY: tiledHeightMm},
+      wallBounds,
+    );
+  }
+  const marginMm = Math.round(
+    Math.max(wall.lengthMm - FEATURE_WIDTH_MM, wall.lengthMm / 2) / 2,
+  );
+  return getAreaExtentFields(
+    {...wallBounds, minX: marginMm, maxX: wall.lengthMm - marginMm},
     wallBounds,
   );
 }

@@ -35,6 +35,15 @@ export function toFacePoint(pattern, patternPoint) {
   );
 }
 
+/** Returns the bounds, in pattern coordinates, that hold faceBounds. */
+export function getPatternBounds(pattern, faceBounds) {
+  return getBounds(
+    createBoundsPolygon(faceBounds).contour.map(corner =>
+      toPatternPoint(pattern, corner),
+    ),
+  );
+}
+
 function getBasis({layout, lengthMm, widthMm, jointMm, rowShift}) {
   const cellLength = lengthMm + jointMm;
   const cellWidth = widthMm + jointMm;

@@ -107,37 +107,49 @@ function findHerringboneStart({pattern}, target, roundY) {
   };
 }
 
+/** A floor's size varies along an out-of-square wall, so it is measured through point. */
+function getExtents(region, point, isFloor) {
+  const {minX, minY, maxX, maxY} = region.bounds;
+  return isFloor && isPointInPolygons(point, region.polygons)
+    ? {
+        x: getExtentThrough(region, point, 'x'),
+        y: getExtentThrough(region, point, 'y'),
+      }
+    : {x: [minX, maxX], y: [minY, maxY]};
+}
+
 /**
- * Returns what a tiler marks out: `start`, a corner of the first tile, and for a
- * grid the `x` and `y` segments of the row and column through that tile. A wall
- * starts on its lowest whole course; a floor starts near `floorPoint`.
+ * Returns what a tiler marks out: `start`, a corner of the first tile; `datum`,
+ * the x and y that it is measured from; and for a grid, the `x` and `y` segments
+ * of the row and column through that tile. A wall starts on its lowest whole
+ * course; a floor starts near `floorPoint`.
  */
 export function getSettingOutMarks(region, floorPoint = null) {
   const {pattern, bounds} = region;
+  const isFloor = floorPoint !== null;
   const target = floorPoint ?? {
     x: (bounds.minX + bounds.maxX) / 2,
     y: bounds.minY,
   };
-  const roundY = floorPoint ? Math.round : Math.ceil;
+  const roundY = isFloor ? Math.round : Math.ceil;
+  const getDatum = point => {
+    const {x, y} = getExtents(region, point, isFloor);
+    return isFloor ? {x: x[0], y: y[0]} : {x: 0, y: 0};
+  };
   if (pattern.layout === 'herringbone') {
-    return {start: findHerringboneStart(region, target, roundY), x: [], y: []};
+    const start = findHerringboneStart(region, target, roundY);
+    return {start, datum: getDatum(start), x: [], y: []};
   }
   const axes = getGridAxes(pattern);
   const {start, origin} = findGridStart(region, axes, target, roundY);
-  const tileCentre = {
-    x: start.x + axes.x.sizeMm / 2,
-    y: start.y + axes.y.sizeMm / 2,
-  };
-  // A floor's cuts vary along an out-of-square wall, so they are measured through the first tile.
-  const extents =
-    floorPoint && isPointInPolygons(tileCentre, region.polygons)
-      ? {
-          x: getExtentThrough(region, tileCentre, 'x'),
-          y: getExtentThrough(region, tileCentre, 'y'),
-        }
-      : {x: [bounds.minX, bounds.maxX], y: [bounds.minY, bounds.maxY]};
+  const extents = getExtents(
+    region,
+    {x: start.x + axes.x.sizeMm / 2, y: start.y + axes.y.sizeMm / 2},
+    isFloor,
+  );
   return {
     start,
+    datum: getDatum(start),
     x: getRowSegments(axes.x, origin.x, extents.x),
     y: getRowSegments(axes.y, origin.y, extents.y),
   };

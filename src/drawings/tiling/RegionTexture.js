@@ -1,8 +1,6 @@
 import {Image} from 'react-native-svg';
 import {TEXTURES} from 'assets/textures';
-import {getBounds} from 'domain/geometry/polygon';
-import {createBoundsPolygon} from 'domain/tiling/clipping';
-import {toPatternPoint} from 'domain/tiling/lattice';
+import {getPatternBounds} from 'domain/tiling/lattice';
 
 const MAX_IMAGE_COUNT = 20;
 // Adjoining images overlap by this much, which hides their antialiased edges.
@@ -14,11 +12,7 @@ const OVERLAP_MM = 4;
  */
 export function RegionTexture({textureId, pattern, bounds}) {
   const {source, sizeMm} = TEXTURES[textureId];
-  const range = getBounds(
-    createBoundsPolygon(bounds).contour.map(corner =>
-      toPatternPoint(pattern, corner),
-    ),
-  );
+  const range = getPatternBounds(pattern, bounds);
   const [firstColumn, firstRow] = [range.minX, range.minY].map(value =>
     Math.floor(value / sizeMm),
   );

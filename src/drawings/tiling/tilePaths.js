@@ -24,13 +24,17 @@ export function intersectBounds(a, b) {
   };
 }
 
+export function isTileVisible(pattern, scale) {
+  return pattern.widthMm * scale >= MIN_TILE_WIDTH_PX;
+}
+
 /** Returns the tiles within bounds, or none when they are too small or too many to tell apart. */
 export function listDrawableTiles(pattern, bounds, scale) {
   const {lengthMm, widthMm, jointMm} = pattern;
   const tileCount =
     ((bounds.maxX - bounds.minX) * (bounds.maxY - bounds.minY)) /
     ((lengthMm + jointMm) * (widthMm + jointMm));
-  return widthMm * scale < MIN_TILE_WIDTH_PX || tileCount > MAX_DRAWN_TILE_COUNT
+  return !isTileVisible(pattern, scale) || tileCount > MAX_DRAWN_TILE_COUNT
     ? []
     : listTiles(pattern, bounds);
 }

@@ -1,0 +1,102 @@
+/**
+ * A sheet arranges a surface's faces for drawing. Sheet coordinates are the
+ * surface's own; `ySign` is -1 for a wall, whose y runs up the screen.
+ */
+import {getBounds} from 'domain/geometry/polygon';
+import {subtractVectors} from 'domain/geometry/vector';
+import {findWall} from 'domain/room/outline';
+import {findCutPiece, isPointInPolygons} from 'domain/tiling/pieces';
+import {getSettingOutMarks} from 'domain/tiling/settingOutMarks';
+import {getSurfaceLayout} from 'domain/tiling/surfaceLayout';
+import {fitViewport, toModelPoint, toScreenPoint} from '../common/viewport';
+import {fitRoomViewport} from '../room/roomViewport';
+
+const FACE_GAP_MM = 180;
+const WALL_PADDING_PX = {top: 44, right: 28, bottom: 48, left: 76};
+const FLOOR_PADDING_PX = {top: 44, right: 76, bottom: 76, left: 44};
+const NO_OFFSET = {x: 0, y: 0};
+
+/** An obstacle's sides and top cannot be seen straight on, so they are unfolded to the right of the wall. */
+function placeFaces(faces) {
+  let rightMm = faces[0].bounds.maxX;
+  return faces.flatMap((face, index) => {
+    if (index === 0 || face.kind === 'front') {
+      return [{face, offset: NO_OFFSET, isUnfolded: false}];
+    }
+    if (face.regions.length === 0) {
+      return [];
+    }
+    const {minX, minY, maxX} = face.bounds;
+    const offset = {
+      x: rightMm + FACE_GAP_MM - minX,
+      y: face.kind === 'side' ? 0 : -minY,
+    };
+    rightMm = offset.x + maxX;
+    return [{face, offset, isUnfolded: true}];
+  });
+}
+
+export function buildTilingSheet(design, surfaceId) {
+  const wall = findWall(design.outline, surfaceId);
+  return {
+    design,
+    wall,
+    ySign: wall ? -1 : 1,
+    placedFaces: placeFaces(getSurfaceLayout(design, surfaceId).faces),
+  };
+}
+
+export function offsetBounds({minX, minY, maxX, maxY}, {x, y}) {
+  return {minX: minX + x, minY: minY + y, maxX: maxX + x, maxY: maxY + y};
+}
+
+export function fitSheetViewport({design, wall, placedFaces}, size) {
+  if (!wall) {
+    return fitRoomViewport(
+      design.outline,
+      design.openings,
+      size,
+      FLOOR_PADDING_PX,
+    );
+  }
+  const corners = placedFaces
+    .map(({face, offset}) => offsetBounds(face.bounds, offset))
+    .flatMap(({minX, minY, maxX, maxY}) => [
+      {x: minX, y: -minY},
+      {x: maxX, y: -maxY},
+    ]);
+  return fitViewport(getBounds(corners), size, WALL_PADDING_PX);
+}
+
+export function toSheetScreenPoint(sheet, viewport, {x, y}) {
+  return toScreenPoint(viewport, {x, y: y * sheet.ySign});
+}
+
+export function toSheetPoint(sheet, viewport, screenPoint) {
+  const {x, y} = toModelPoint(viewport, screenPoint);
+  return {x, y: y * sheet.ySign};
+}
+
+/** Returns the setting-out marks of the area's region on the surface itself, or null when it has none there. */
+export function getSheetMarks({design, wall, placedFaces}, areaId) {
+  const region = placedFaces[0].face.regions.find(({areaIds}) =>
+    areaIds.includes(areaId),
+  );
+  return region
+    ? getSettingOutMarks(region, wall ? null : design.outline.interiorPoint)
+    : null;
+}
+
+/** Returns {region, piece, isUnfolded} at a sheet point; piece is null on a whole tile. Null when nothing is tiled there. */
+export function findSheetTile(sheet, point) {
+  for (const {face, offset, isUnfolded} of [...sheet.placedFaces].reverse()) {
+    const facePoint = subtractVectors(point, offset);
+    const region = face.regions.find(({polygons}) =>
+      isPointInPolygons(facePoint, polygons),
+    );
+    if (region) {
+      return {region, piece: findCutPiece(region, facePoint), isUnfolded};
+    }
+  }
+  return null;
+}
