@@ -21,6 +21,16 @@ afterEach(() => {
   }
 });
 
+/** The body of a successful sign-in response for TEST_USER. */
+export function buildSessionResponse() {
+  const settings = {id: TEST_USER.id, clientModifiedAt: 0, deviceId: 'server'};
+  return {
+    token: 'test-token',
+    user: {...TEST_USER, settings},
+    subscription: {status: 'active', expiresAt: null, serverTime: Date.now()},
+  };
+}
+
 /** Launches a store on whatever `services.storage` holds. It stops when the test ends. */
 export async function launchStore(services) {
   const store = createAppStore(services);

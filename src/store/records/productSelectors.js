@@ -45,16 +45,24 @@ export const selectProductsById = createSelector(
   },
 );
 
+const getIdSet = weakMapMemoize(
+  products => new Set(products.map(product => product.id)),
+);
+
+const listOwnProducts = weakMapMemoize((liveProducts, genericProducts) => {
+  const genericIds = getIdSet(genericProducts);
+  return liveProducts.filter(product => !genericIds.has(product.id));
+});
+
 /** The catalogue: generic products in shape order, then the user's own, unordered. */
 export const selectProducts = createSelector(
   [selectBuckets, selectGenericProducts, selectProductsById],
-  (buckets, genericProducts, productsById) => {
-    const genericIds = new Set(genericProducts.map(product => product.id));
-    const ownProducts = buckets
-      .flatMap(bucket => bucket.liveProducts)
-      .filter(product => !genericIds.has(product.id));
-    return genericProducts
+  (buckets, genericProducts, productsById) =>
+    genericProducts
       .map(product => productsById[product.id])
-      .concat(ownProducts);
-  },
+      .concat(
+        ...buckets.map(bucket =>
+          listOwnProducts(bucket.liveProducts, genericProducts),
+        ),
+      ),
 );

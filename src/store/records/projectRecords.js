@@ -53,10 +53,3 @@ export function buildDraftQuote(quote) {
     snapshot: null,
   };
 }
-
-/** Returns the ids of the products that a record refers to. */
-export function listProductIds(record) {
-  return (record.additionalLineItems ?? [record])
-    .map(item => item.productId)
-    .filter(Boolean);
-}

@@ -1,4 +1,4 @@
-import {createSelector, weakMapMemoize} from '@reduxjs/toolkit';
+import {createSelector} from '@reduxjs/toolkit';
 import {getQuoteId} from 'domain/ids';
 import {selectUserId} from '../session/selectors';
 import {EMPTY_DOCUMENT, SETTINGS_KEY} from './documents';
@@ -6,7 +6,6 @@ import {
   buildDraftQuote,
   getProjectRecords,
   getProjectStatus,
-  listProductIds,
 } from './projectRecords';
 
 export {selectProducts, selectProductsById} from './productSelectors';
@@ -123,17 +122,23 @@ export const selectProjectSummaries = createSelector(
       .sort((first, second) => second.updatedAt - first.updatedAt),
 );
 
-const getUsedProductIds = weakMapMemoize(({placement, tileArea, quote}) => {
-  const records = Object.values({...placement, ...tileArea, ...quote});
-  return new Set(records.flatMap(listProductIds));
-});
+function usesProduct({placement = {}, tileArea = {}, quote = {}}, productId) {
+  const hasProduct = item => item.productId === productId;
+  return (
+    Object.values(placement).some(hasProduct) ||
+    Object.values(tileArea).some(hasProduct) ||
+    Object.values(quote).some(({additionalLineItems}) =>
+      additionalLineItems.some(hasProduct),
+    )
+  );
+}
 
 /** Returns the summaries of the projects that place, tile with or quote a product. */
 export const selectProjectsUsingProduct = createSelector(
   [selectProjectDocuments, (state, productId) => productId],
   (documents, productId) =>
     Object.values(documents)
-      .filter(document => getUsedProductIds(document.records).has(productId))
+      .filter(document => usesProduct(document.records, productId))
       .map(getProjectSummary)
       .filter(Boolean),
 );

@@ -6,7 +6,6 @@ import {
   getVersion,
 } from './documents';
 import {selectProductsById} from './productSelectors';
-import {listProductIds} from './projectRecords';
 
 /** Returns a record without the fields that describe its revision. */
 export function getContent(record) {
@@ -58,6 +57,13 @@ function stampChange(state, change, timeMs) {
     deviceId: state.session.deviceId,
   };
   return {...change, record};
+}
+
+/** Returns the ids of the products that a record refers to. */
+function listProductIds(record) {
+  return (record.additionalLineItems ?? [record])
+    .map(item => item.productId)
+    .filter(Boolean);
 }
 
 /** Returns a change for each generic or deleted product that `changes` refer to. */

@@ -1,4 +1,5 @@
 import {call, getContext, put, select} from 'redux-saga/effects';
+import {ApiError} from 'api/client';
 import {rejectRecords, retryRejectedRecords} from '../records/actions';
 import {getDocument} from '../records/documents';
 import {receiveVersions} from './receive';
@@ -56,7 +57,7 @@ async function sendBatch(dependencies, versions) {
   const results = await Promise.allSettled(
     versions.map(version => sendVersion(dependencies, version)),
   );
-  const outcome = {answers: [], rejections: [], transientError: null};
+  const outcome = {answers: [], rejections: [], errors: []};
   results.forEach(({value: winner, reason: error}, index) => {
     const {type, id, projectId, record} = versions[index];
     if (!error) {
@@ -82,7 +83,7 @@ async function sendBatch(dependencies, versions) {
       };
       outcome.rejections.push({type, id, projectId, record, rejection});
     } else {
-      outcome.transientError = error;
+      outcome.errors.push(error);
     }
   });
   return outcome;
@@ -98,13 +99,19 @@ function* retryOrphanedRecords() {
   }
 }
 
-/** Pushes the pending versions that `predicate` accepts. Throws at the first transient failure. */
+/** A server fault or an unreadable file can be particular to one record, so the others are still sent. */
+function isRecordFault(error) {
+  return !(error instanceof ApiError) || error.code === 'internalError';
+}
+
+/** Pushes the pending versions that `predicate` accepts. Throws when one of them stays pending. */
 export function* pushPendingRecords(api, predicate) {
   const {files} = yield getContext('services');
   const versions = (yield select(selectPendingVersions)).filter(predicate);
+  let recordFault = null;
   for (const batch of splitIntoBatches(versions)) {
     const collections = yield select(state => state.records);
-    const {answers, rejections, transientError} = yield call(
+    const {answers, rejections, errors} = yield call(
       sendBatch,
       {api, files},
       batch.filter(
@@ -118,8 +125,13 @@ export function* pushPendingRecords(api, predicate) {
     if (answers.some(({type}) => PARENT_TYPES.includes(type))) {
       yield call(retryOrphanedRecords);
     }
-    if (transientError) {
-      throw transientError;
+    const connectionError = errors.find(error => !isRecordFault(error));
+    if (connectionError) {
+      throw connectionError;
     }
+    recordFault ??= errors[0];
+  }
+  if (recordFault) {
+    throw recordFault;
   }
 }

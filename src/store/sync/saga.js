@@ -24,6 +24,8 @@ const SYNC_INTERVAL_MS = 60000;
 const FIRST_BACKOFF_MS = 2000;
 const MAX_BACKOFF_MS = 120000;
 
+const UNREACHABLE_CODES = ['network', 'timeout', 'unauthorized'];
+
 /** Returns between half and all of a delay that doubles with each failure. */
 export function getBackoffDelayMs(failureCount, random = Math.random()) {
   const ceilingMs = Math.min(
@@ -55,8 +57,8 @@ function* exchangeRecords() {
   try {
     yield call(pushAndRecover, api, version => !hasLargeUpload(version));
   } catch (error) {
-    // When the server answers at all, as with 402, it can still serve reads.
-    if (error.status && error.code !== 'unauthorized') {
+    // A server that refuses a write, as with 402, can still serve reads.
+    if (!UNREACHABLE_CODES.includes(error.code)) {
       yield call(pullChanges, api);
     }
     throw error;
