@@ -4,12 +4,14 @@ import {parseNumberText} from './parseNumberText';
 
 /**
  * Edits a stored number. `onChange` receives each valid value as it is typed,
- * and `onCommit` the final one, when editing ends. Invalid text stays in the
+ * `onInvalid` each other keystroke, and `onCommit` the final value.
+ * Invalid text stays in the
  * field with its message until it is corrected or `value` changes.
  */
 export function NumberField({
   value,
   onChange,
+  onInvalid,
   onCommit,
   min = 0,
   max,
@@ -29,7 +31,9 @@ export function NumberField({
     setDraftText(text);
     setRejection(null);
     const result = parseNumberText(text, rules);
-    if (!result.errorMessage) {
+    if (result.errorMessage) {
+      onInvalid?.();
+    } else {
       onChange?.(result.value);
     }
   }

@@ -18,6 +18,7 @@ import {selectCanRedo, selectCanUndo} from 'store/design/selectors';
 import {selectQuoteTotals} from 'store/pricing/selectors';
 import {selectProject, selectProjectStatus} from 'store/records/selectors';
 import {spacing} from 'theme';
+import {ChecklistButton} from '../Checklist/ChecklistButton';
 import {SyncIndicator} from '../SyncStatus/SyncIndicator';
 import {getProjectView} from './projectViews';
 
@@ -70,6 +71,7 @@ export function ProjectHeader({
         title={roomName}
         subtitle={details.join(' · ')}
         onBack={onBack}>
+        <ChecklistButton projectId={projectId} onOpenView={onOpenView} />
         <HistoryButtons projectId={projectId} />
       </ScreenHeader>
     );
@@ -92,6 +94,7 @@ export function ProjectHeader({
         </View>
       }>
       {hasSidePanel && <SyncIndicator isCompact />}
+      <ChecklistButton projectId={projectId} onOpenView={onOpenView} />
       <HistoryButtons projectId={projectId} />
       {hasTotal && (
         <View style={styles.total}>

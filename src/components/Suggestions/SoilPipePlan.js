@@ -1,0 +1,105 @@
+import {useRef} from 'react';
+import {View} from 'react-native';
+import {Gesture, GestureDetector} from 'react-native-gesture-handler';
+import {Circle} from 'react-native-svg';
+import {Button} from 'common/Button/Button';
+import {MeasuredView} from 'common/MeasuredView/MeasuredView';
+import {Text} from 'common/Text/Text';
+import {snapSoilPipe} from 'domain/suggestions/soilPipe';
+import {DrawingLabel} from 'drawings/common/DrawingLabel';
+import {toModelPoint, toScreenPoint} from 'drawings/common/viewport';
+import {PlanDrawing} from 'drawings/plan/PlanDrawing';
+import strings from 'localization/en';
+import {colors} from 'theme';
+import {styles} from './styles';
+
+const labels = strings.suggestions;
+
+const MARKER_RADIUS_PX = 11;
+const LABEL_OFFSET_PX = 28;
+
+function SoilPipeMarker({point, isLabelBelow}) {
+  return (
+    <>
+      <Circle
+        cx={point.x}
+        cy={point.y}
+        r={MARKER_RADIUS_PX}
+        fill={colors.surface}
+        stroke={colors.selection}
+        strokeWidth={5}
+      />
+      <DrawingLabel
+        x={point.x}
+        y={point.y + (isLabelBelow ? LABEL_OFFSET_PX : -LABEL_OFFSET_PX)}
+        text={labels.soilPipe}
+        variant="selected"
+      />
+    </>
+  );
+}
+
+/** The room's plan, on which a tap marks the soil pipe. */
+export function SoilPipePlan({design, soilPipe, onChange}) {
+  const viewportRef = useRef(null);
+  const tap = Gesture.Tap()
+    .runOnJS(true)
+    .onEnd(
+      (event, isSuccess) =>
+        isSuccess &&
+        onChange(
+          snapSoilPipe(
+            design.outline,
+            toModelPoint(viewportRef.current, event),
+          ),
+        ),
+    );
+
+  function renderMarker(viewport) {
+    viewportRef.current = viewport;
+    return (
+      soilPipe && (
+        <SoilPipeMarker
+          point={toScreenPoint(viewport, {x: soilPipe.xMm, y: soilPipe.yMm})}
+          isLabelBelow={soilPipe.yMm < design.outline.interiorPoint.y}
+        />
+      )
+    );
+  }
+
+  return (
+    <>
+      <MeasuredView>
+        {size => (
+          <GestureDetector gesture={tap}>
+            <View
+              accessible
+              role="img"
+              aria-label={labels.soilPipePlan}
+              collapsable={false}>
+              <PlanDrawing design={design} {...size}>
+                {renderMarker}
+              </PlanDrawing>
+            </View>
+          </GestureDetector>
+        )}
+      </MeasuredView>
+      <View style={styles.soilPipeCaption}>
+        <Text
+          variant="label"
+          color="textSecondary"
+          align="center"
+          style={styles.shrink}>
+          {soilPipe ? labels.soilPipeMarked : labels.soilPipePrompt}
+        </Text>
+        {soilPipe && (
+          <Button
+            variant="plain"
+            label={labels.clearSoilPipe}
+            onPress={() => onChange(null)}
+          />
+        )}
+      </View>
+    </>
+  );
+}
