@@ -498,7 +498,7 @@ paths:
       description: >-
         The file is kept for 24 hours. An account keeps its three latest uploads.
       requestBody:
-        required: true
+        description: An empty body fails with `priceListEmpty`.
         content:
           application/octet-stream:
             schema: {type: string, format: binary}
@@ -677,7 +677,7 @@ components:
         | 422 | priceListEmpty | The file has no rows |
         | 422 | priceListUnsupported | The file is neither CSV nor XLSX (such as XLS, PDF or an encrypted workbook) |
         | 422 | priceListUnreadable | The file is damaged; for CSV, see `rowNumber` |
-        | 422 | priceListTooLarge | Over 50,000 rows or 200 columns, or a workbook that expands beyond 150 MB |
+        | 422 | priceListTooLarge | Over 50,000 rows or 200 columns, or a workbook that expands beyond 100 MB |
         | 422 | priceListHasQuestions | The preview's questions are not all answered |
         | 429 | rateLimited | See `retryAfterSeconds` |
         | 500 | internalError | A fault in the server |
@@ -1420,7 +1420,7 @@ components:
             type: string,
             nullable: true,
             enum: [mm, cm, m, null],
-            description: For dimensions without a unit in their cell or heading.,
+            description: For dimensions that name no unit and are not evidently millimetres.,
           }
         tilePriceUnit:
           {

@@ -9,10 +9,12 @@ import {
   requireWritableAccount,
 } from './accounts/middleware.js';
 import {createAccountRouter, createSignInRouter} from './accounts/routes.js';
+import {createDesktopRouter} from './desktop/routes.js';
 import {ApiError} from './http/ApiError.js';
 import {sendError} from './http/errors.js';
 import {createRequestLogger} from './http/logging.js';
 import {createImageRouter} from './images/routes.js';
+import {createPriceListRouter} from './priceLists/routes.js';
 import {createRecordRouter} from './records/routes.js';
 import {MEGABYTE} from './units.js';
 
@@ -78,6 +80,9 @@ export function createApp(dependencies) {
   }
   app.use(disableCaching);
 
+  app.get('/', (request, response) => response.redirect('/desktop'));
+  app.use('/desktop', createDesktopRouter(dependencies));
+
   app.use(
     cors({origin: config.corsOrigins, maxAge: PREFLIGHT_MAX_AGE_SECONDS}),
   );
@@ -99,6 +104,7 @@ export function createApp(dependencies) {
   app.use(requireWritableAccount);
   app.use(createRecordRouter(dependencies));
   app.use(createImageRouter(dependencies));
+  app.use(createPriceListRouter(dependencies));
 
   app.use(sendError);
   return app;

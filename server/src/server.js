@@ -7,6 +7,7 @@ import {createApp} from './app.js';
 import {closeDatabase, openDatabase} from './database/connection.js';
 import {createLogger} from './http/logging.js';
 import {scheduleMaintenance} from './maintenance.js';
+import {createPriceListWorkers} from './priceLists/workerPool.js';
 
 // Longer than the 60 s idle timeout of common load balancers.
 const KEEP_ALIVE_TIMEOUT_MS = 65_000;
@@ -55,7 +56,8 @@ export async function startServer(
     logger,
   });
   const mailer = createMailer(config);
-  const app = createApp({config, database, logger, mailer});
+  const priceListWorkers = createPriceListWorkers(config);
+  const app = createApp({config, database, logger, mailer, priceListWorkers});
 
   const httpServer = await createHttpServer(app, config.tls);
   httpServer.listen(config.port, config.host);
@@ -69,6 +71,7 @@ export async function startServer(
   async function close() {
     await drainHttpServer(httpServer);
     await stopMaintenance();
+    await priceListWorkers.close();
     await mailer.close();
     await closeDatabase(database);
     logger.info('Server stopped');

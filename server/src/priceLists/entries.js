@@ -1,0 +1,105 @@
+import {getLabelCategories} from './categories.js';
+import {RowError} from './cells.js';
+import {SIZE_FIELDS} from './layout.js';
+import {parsePrice, parsePriceUnit} from './prices.js';
+
+// The limits of `Product` in openapi.yaml.
+const MAXIMUM_TEXT_LENGTHS = {code: 60, name: 200, supplier: 120};
+const MAXIMUM_TILES_PER_BOX = 10_000;
+
+// A spreadsheet turns a long number into 5.01E+12, and a code such as 10-12 into a date.
+const DAMAGED_CODE = /^\d([.,]\d+)?e\+\d+$|^\d{4}-\d\d-\d\dT[\d:.]+Z$/i;
+
+/** Products match on supplier and code, in any letter case. */
+export function getProductKey({supplier, code}) {
+  return `${supplier.trim()}\n${code.trim()}`.toLowerCase();
+}
+
+export function isRepeatedHeader({cells}, {headings}) {
+  return (
+    cells.length === headings.length &&
+    cells.every((cell, index) => cell === headings[index])
+  );
+}
+
+/** @returns {string | null} The text of a row such as "BATHS", which heads the rows below it. */
+export function getSectionLabel({cells}) {
+  const [label, ...otherCells] = cells.filter(cell => cell !== '');
+  return otherCells.length === 0 &&
+    !/\d/.test(label) &&
+    getLabelCategories(label).length > 0
+    ? label
+    : null;
+}
+
+function readIdentity(row, layout) {
+  const identity = {
+    code: String(layout.getCell(row, 'code')),
+    name: String(layout.getCell(row, 'name')),
+    supplier: String(layout.getCell(row, 'supplier')) || layout.supplier.trim(),
+  };
+  if (identity.code === '') {
+    throw new RowError('missingCode');
+  }
+  if (identity.name === '') {
+    throw new RowError('missingName');
+  }
+  if (DAMAGED_CODE.test(identity.code)) {
+    throw new RowError('damagedCode', identity.code);
+  }
+  const longField = Object.keys(identity).find(
+    field => identity[field].length > MAXIMUM_TEXT_LENGTHS[field],
+  );
+  if (longField) {
+    throw new RowError('textTooLong', identity[longField]);
+  }
+  return identity;
+}
+
+/** @returns {number | null} Null for a cell without a count, such as "-" or 0. */
+export function parseTilesPerBox(cell) {
+  if (!/[1-9]/.test(cell)) {
+    return null;
+  }
+  const tilesPerBox = Number(
+    /^(\d+)([.,]0{1,2})?( ?(tiles|pcs|pieces))?$/i.exec(cell)?.[1],
+  );
+  if (!(tilesPerBox <= MAXIMUM_TILES_PER_BOX)) {
+    throw new RowError('invalidTilesPerBox', cell);
+  }
+  return tilesPerBox;
+}
+
+/**
+ * Reads what a row says, before it is matched with the catalogue.
+ *
+ * @throws {RowError}
+ */
+export function readEntry(row, layout, sectionLabel) {
+  const getCell = field => layout.getCell(row, field);
+  // An unquoted delimiter, as in 329,00, shifts every later cell.
+  if (row.cells.length > layout.expectedCellCount) {
+    throw new RowError('extraCells', row.cells.at(-1));
+  }
+  const identity = readIdentity(row, layout);
+  const priceUnit = parsePriceUnit(getCell('unit'));
+  const tilesPerBoxCell = getCell('tilesPerBox');
+  return {
+    ...identity,
+    rowNumber: row.rowNumber,
+    label: String(getCell('category')),
+    sectionLabel,
+    priceCell: getCell('price'),
+    price: parsePrice(getCell('price'), layout.decimalSeparator),
+    cost: parsePrice(getCell('costPrice'), layout.decimalSeparator),
+    // "Price per m²" describes the price, whatever unit the product is sold in.
+    priceUnit: layout.headingPriceUnit ?? priceUnit,
+    tilesPerBoxCell,
+    hasTileColumns:
+      (layout.hasTileHeading && tilesPerBoxCell !== '') ||
+      (layout.headingPriceUnit ?? priceUnit) === 'm²',
+    sizeCells: Object.fromEntries(
+      SIZE_FIELDS.map(field => [field, getCell(field)]),
+    ),
+  };
+}

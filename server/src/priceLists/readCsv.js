@@ -1,0 +1,83 @@
+import chardet from 'chardet';
+import {CsvError, parse} from 'csv-parse/sync';
+import iconv from 'iconv-lite';
+import {ApiError} from '../http/ApiError.js';
+import {createRow} from './cells.js';
+import {findHeaderRow} from './headings.js';
+import {checkTableSize, createTooLargeError} from './limits.js';
+
+const DELIMITERS = [',', ';', '\t', '|'];
+const SAMPLE_CHARACTER_COUNT = 16_384;
+
+// PDF, HTML or XML, or the padding of a binary format such as XLS.
+const OTHER_FORMAT = /^\s*(%PDF|<[?!]?[a-z])|\0\0/i;
+
+// A spreadsheet can export all of its rows, most of them empty.
+const SPREADSHEET_ROW_COUNT = 1_048_576;
+
+function parseRows(text, delimiter, options) {
+  const rows = [];
+  let rowNumber = 0;
+  function collectRow(values) {
+    rowNumber++;
+    const row = createRow(rowNumber, values);
+    if (row) {
+      rows.push(row);
+      checkTableSize(rows.length, row.cells.length);
+    } else if (rowNumber > SPREADSHEET_ROW_COUNT) {
+      throw createTooLargeError(`over ${SPREADSHEET_ROW_COUNT} lines`);
+    }
+  }
+
+  try {
+    parse(text, {
+      delimiter,
+      record_delimiter: ['\r\n', '\n', '\r'],
+      relax_column_count: true,
+      relax_quotes: true,
+      ltrim: delimiter !== '\t',
+      on_record: collectRow,
+      ...options,
+    });
+  } catch (error) {
+    if (error instanceof CsvError) {
+      throw new ApiError(
+        'priceListUnreadable',
+        `Row ${rowNumber + 1} is not valid CSV: ${error.code}`,
+        {rowNumber: rowNumber + 1},
+      );
+    }
+    throw error;
+  }
+  return rows;
+}
+
+/** Prefers the delimiter that reveals the most headings, then the one that splits the most rows. */
+function detectDelimiter(text) {
+  const sample = text.slice(0, SAMPLE_CHARACTER_COUNT);
+  const candidates = DELIMITERS.map(delimiter => {
+    const rows = parseRows(sample, delimiter, {skip_records_with_error: true});
+    return {
+      delimiter,
+      headingCount: findHeaderRow(rows).fieldCount,
+      splitRowCount: rows.filter(row => row.cells.length >= 3).length,
+    };
+  });
+  candidates.sort(
+    (a, b) =>
+      b.headingCount - a.headingCount || b.splitRowCount - a.splitRowCount,
+  );
+  return candidates[0].delimiter;
+}
+
+/** @returns {object[]} The non-empty rows, numbered as a spreadsheet shows them. */
+export function readCsv(content) {
+  const text = iconv.decode(content, chardet.detect(content));
+  if (OTHER_FORMAT.test(text.slice(0, SAMPLE_CHARACTER_COUNT))) {
+    throw new ApiError(
+      'priceListUnsupported',
+      'The file is neither CSV nor XLSX; save it in one of these formats',
+    );
+  }
+  return parseRows(text, detectDelimiter(text));
+}
