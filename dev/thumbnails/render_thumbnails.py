@@ -14,8 +14,8 @@ CAMERA_DIRECTION = Vector((0.5, -1, 0.52)).normalized()
 KEY_LIGHT_DIRECTION = Vector((-0.75, -0.55, 1)).normalized()
 FRAME_MARGIN = 1.1
 
-# Radiance by elevation, from straight down (0) to straight up (1). The dark band gives chrome its outline.
-SKY_STOPS = [(0, 0.3), (0.3, 0.42), (0.44, 0.06), (0.54, 0.62), (1, 0.72)]
+# Radiance along a tilted axis, from below (0) to above (1). The dark band gives chrome its outline.
+SKY_STOPS = [(0, 0.55), (0.2, 0.85), (0.3, 0.03), (0.38, 0.06), (0.46, 0.9), (1, 0.66)]
 
 
 def convert_vectors(values):
@@ -32,7 +32,7 @@ def create_material(job, description):
     inputs["Metallic"].default_value = description["metalness"]
     # A studio has nothing to reflect, so glass and mirrors take a tint instead.
     if description["kind"] in ("glass", "mirror"):
-        inputs["Base Color"].default_value = (0.5, 0.68, 0.74, 1)
+        inputs["Base Color"].default_value = (0.6, 0.76, 0.84, 1)
         inputs["Metallic"].default_value = 0
         inputs["Alpha"].default_value = 0.3 if description["kind"] == "glass" else 1
     if description["isWood"]:
@@ -80,7 +80,7 @@ def set_up_studio(job):
     tree = scene.world.node_tree
     elevation = tree.nodes.new("ShaderNodeVectorMath")
     elevation.operation = "DOT_PRODUCT"
-    elevation.inputs[1].default_value = (0, 0, 0.5)
+    elevation.inputs[1].default_value = (-0.27, 0.12, 0.4)
     offset = tree.nodes.new("ShaderNodeMath")
     offset.inputs[1].default_value = 0.5
     ramp = tree.nodes.new("ShaderNodeValToRGB")
@@ -95,7 +95,7 @@ def set_up_studio(job):
     tree.links.new(ramp.outputs["Color"], tree.nodes["Background"].inputs["Color"])
 
     light = add_object("key", bpy.data.lights.new("key", "SUN"))
-    light.data.energy = 1.15
+    light.data.energy = 1.0
     light.data.angle = 0.7
     light.rotation_euler = KEY_LIGHT_DIRECTION.to_track_quat("Z", "Y").to_euler()
 

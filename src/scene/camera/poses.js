@@ -27,7 +27,7 @@ export const WALK = 'walk';
 export const STILL_ASPECT = 4 / 3;
 
 const ORBIT_FOV_DEG = 30;
-const ORBIT_MARGIN = 1.06;
+const ORBIT_MARGIN = 1.1;
 const ELEVATION_LIMITS_DEG = [4, 88];
 const ZOOM_LIMITS = [0.7, 3];
 const WALK_FOV_LIMITS_DEG = [30, 90];

@@ -1,17 +1,17 @@
 /** Suggests camera poses by scoring how each standing point would frame the items. */
 import {
-  findSegmentIntersection,
-  getRayDistanceToSegment,
-} from 'domain/geometry/segment';
-import {
   clampValue,
-  getDirection,
   getDistance,
-  getDotProduct,
   getUnitVector,
   getVectorAngle,
 } from 'domain/geometry/vector';
-import {getVertexMean} from 'domain/geometry/polygon';
+import {
+  createDepthLookup,
+  findOccluders,
+  getCrowding,
+  getSightings,
+  scoreFrame,
+} from './framing';
 import {
   MAX_LENS_SHIFT,
   STILL_ASPECT,
@@ -74,12 +74,11 @@ const SUBJECT_TURNS_DEG = [-12, 0, 12];
 
 /** An item this close to the subject, such as the mirror over a basin, belongs to it. */
 const SUBJECT_REACH_MM = 450;
-const CONTEXT_SHARE = 0.22;
-const FRAME_MARGIN = 0.96;
+const CONTEXT_SHARE = 0.12;
 const WIDE_LENS_PENALTY = 0.42;
-const NEAR_ITEM_MM = 650;
-const OCCLUDER_HEIGHT_MM = 1000;
-const PREFERRED_SUBJECT_DISTANCE_MM = 2100;
+const CROWDING_PENALTY = 0.7;
+const OFF_CENTRE_PENALTY_PER_DEG = 0.004;
+const PREFERRED_SUBJECT_DISTANCE_MM = 1900;
 
 const posesByDesign = new WeakMap();
 
@@ -115,99 +114,27 @@ function weighItems(items, subject) {
   return entries.map(({item, weight}) => ({item, weight: weight / total}));
 }
 
-function isHidden(item, position, {outline, items}) {
-  const crosses = polygon =>
-    polygon.some((start, index) =>
-      findSegmentIntersection(
-        position,
-        item.centre,
-        start,
-        polygon[(index + 1) % polygon.length],
-      ),
-    );
-  const isOpaque = other =>
-    other !== item &&
-    (other.category === 'obstacle' || other.category === 'furniture') &&
-    other.topMm > OCCLUDER_HEIGHT_MM;
-  return (
-    crosses(outline.vertices) ||
-    items.some(other => isOpaque(other) && crosses(other.footprint))
-  );
-}
-
-/** Rates the side from which `position` sees an item: best at about 30° off its front. */
-function getFacingScore(item, position) {
-  const cosine = getDotProduct(
-    getDirection(item.centre, position),
-    item.frame.yAxis,
-  );
-  return clampValue(1 - 0.75 * Math.abs(cosine - 0.84) ** 1.3, 0.1, 1);
-}
-
-/** Returns each visible item's corners relative to the eye, with its value from there. */
-function getSightings(position, eyeHeightMm, weightedItems, design) {
-  return weightedItems
-    .filter(({item}) => !isHidden(item, position, design))
-    .map(({item, weight}) => ({
-      value: weight * getFacingScore(item, position),
-      isNear: getDistance(item.centre, position) < NEAR_ITEM_MM,
-      corners: item.footprint.map(({x, y}) => ({
-        x: x - position.x,
-        y: y - position.y,
-      })),
-      rises: [item.bottomMm - eyeHeightMm, item.topMm - eyeHeightMm],
-    }));
-}
-
-/** Sums the sightings' values by how much of each is in the frame. A cropped item near the lens counts against it. */
-function scoreFrame(sightings, forward, halfTangent, tilt) {
-  const maxSideways = halfTangent * STILL_ASPECT * FRAME_MARGIN;
-  const lowest = (tilt - FRAME_MARGIN) * halfTangent;
-  const highest = (tilt + FRAME_MARGIN) * halfTangent;
-  let score = 0;
-  for (let index = 0; index < sightings.length; index++) {
-    const {value, isNear, corners, rises} = sightings[index];
-    let framedCount = 0;
-    for (let corner = 0; corner < corners.length; corner++) {
-      const {x, y} = corners[corner];
-      const depth = x * forward.x + y * forward.y;
-      if (Math.abs(y * forward.x - x * forward.y) < depth * maxSideways) {
-        framedCount +=
-          Number(rises[0] > depth * lowest) +
-          Number(rises[1] > depth * lowest && rises[1] < depth * highest);
-      }
-    }
-    const share = framedCount / (2 * corners.length);
-    score +=
-      value * share ** 1.5 - (isNear && share > 0 && share < 0.75 ? 0.06 : 0);
-  }
-  return score;
-}
-
-function getViewDepth(position, forward, {walls}) {
-  return Math.min(
-    ...walls.map(
-      wall =>
-        getRayDistanceToSegment(position, forward, wall.start, wall.end) ??
-        Infinity,
-    ),
-  );
-}
-
 function searchPose(design, viewpointId, preferredHeadingDeg) {
   const {heightMm, focusMm, fovsDeg} = SUBJECTS[viewpointId];
   const {outline} = design;
   const subject = findSubjectItem(design.items, viewpointId);
   const weightedItems = weighItems(design.items, subject);
-  const aim = subject?.centre ?? getVertexMean(outline.vertices);
+  const aim = subject?.centre ?? outline.interiorPoint;
   const diagonalMm = Math.hypot(
     outline.bounds.maxX - outline.bounds.minX,
     outline.bounds.maxY - outline.bounds.minY,
   );
+  const occluders = findOccluders(design);
   let best = {score: -Infinity};
 
   for (const position of findStandingPoints(design)) {
-    const sightings = getSightings(position, heightMm, weightedItems, design);
+    const sightings = getSightings(
+      position,
+      heightMm,
+      weightedItems,
+      occluders,
+    );
+    const getDepth = createDepthLookup(position, occluders);
     const aimDeg = getVectorAngle({
       x: aim.x - position.x,
       y: aim.y - position.y,
@@ -215,12 +142,12 @@ function searchPose(design, viewpointId, preferredHeadingDeg) {
     for (const turnDeg of subject ? SUBJECT_TURNS_DEG : ROOM_TURNS_DEG) {
       const headingDeg = aimDeg + turnDeg;
       const forward = getUnitVector(headingDeg);
-      const depthMm = getViewDepth(position, forward, outline);
+      const depthMm = getDepth(headingDeg);
       const focusDistanceMm = subject
         ? getDistance(position, aim)
         : depthMm * 0.75;
       const distanceScore = subject
-        ? -0.3 *
+        ? -0.5 *
           Math.max(0, focusDistanceMm / PREFERRED_SUBJECT_DISTANCE_MM - 1)
         : (0.35 * depthMm) / diagonalMm;
       const headingScore =
@@ -239,7 +166,8 @@ function searchPose(design, viewpointId, preferredHeadingDeg) {
           distanceScore +
           headingScore -
           WIDE_LENS_PENALTY * halfTangent -
-          Math.abs(turnDeg) / 1000;
+          CROWDING_PENALTY * getCrowding(getDepth, headingDeg, halfTangent) -
+          (subject ? OFF_CENTRE_PENALTY_PER_DEG * Math.abs(turnDeg) : 0);
         if (score > best.score) {
           best = {
             score,

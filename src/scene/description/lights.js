@@ -24,7 +24,7 @@ const WINDOW_TRANSMISSION = 0.8;
 export const LIGHTING_PRESETS = {
   daylight: {
     level: 0.86,
-    windowShare: 0.55,
+    windowShare: 0.66,
     windowColour: [0.95, 1, 1.07],
     lampColour: [1.04, 0.99, 0.93],
     windowEmission: [2.3, 2.45, 2.7],

@@ -1,16 +1,14 @@
-import {Color} from 'three';
+import {Color, MathUtils} from 'three';
 import {TEXTURES} from 'assets/textures';
 import {FINISHES} from 'domain/catalogue/finishes';
 import {getShapeById} from 'domain/catalogue/shapes';
 import {getTileAppearance} from 'domain/tiling/appearance';
 import {getTileSize} from 'domain/tiling/tileProduct';
 import {METRES_PER_MM} from '../geometry/patch';
+import {BLACK_ALBEDO, WHITE_ALBEDO} from '../surface/surfaceChunk';
 
 export const DEFAULT_PAINT_COLOUR = '#F2EFE9';
 
-/** No real surface reflects all of the light, or none. */
-const MIN_ALBEDO = 0.005;
-const MAX_ALBEDO = 0.9;
 const MISSING_PHOTO_COLOUR = '#B4B4B4';
 const PHOTO_REPEAT_MM = 600;
 
@@ -31,7 +29,7 @@ const ROUGHNESS_BY_MATERIAL = {
 /** Reflectance at normal incidence, which differs from a swatch's colour. */
 const METALS = {
   chrome: {colour: [0.74, 0.76, 0.78], roughness: 0.06},
-  brushedBrass: {colour: [0.8, 0.56, 0.24], roughness: 0.3},
+  brushedBrass: {colour: [0.78, 0.58, 0.3], roughness: 0.3},
   brushedNickel: {colour: [0.62, 0.59, 0.53], roughness: 0.32},
 };
 
@@ -46,7 +44,7 @@ const WOODS = {
 function toAlbedo(hexColour) {
   return new Color(hexColour)
     .toArray()
-    .map(channel => Math.max(MIN_ALBEDO, channel * MAX_ALBEDO));
+    .map(channel => MathUtils.lerp(BLACK_ALBEDO, WHITE_ALBEDO, channel));
 }
 
 function defineMaterial(fields) {
@@ -91,8 +89,6 @@ function createFinishMaterial(finishId) {
     : defineOpaque(colour, ROUGHNESS_BY_MATERIAL[material]);
 }
 
-const PILE = {slope: 0.9, wavelength: 0.0035, mottle: 0.22};
-
 /** The material of each slot that does not depend on the item or the lighting. */
 const SLOT_MATERIALS = {
   ceramic: createFinishMaterial('white'),
@@ -120,16 +116,16 @@ const SLOT_MATERIALS = {
     relief: {slope: 0, wavelength: 0.2, mottle: 0.1},
   }),
   paper: defineOpaque('#F7F4EC', 0.9),
-  towel: defineOpaque('#EFE8DC', 1, {relief: PILE}),
-  mat: defineOpaque('#D9CFBF', 1, {
-    relief: {...PILE, wavelength: 0.007, mottle: 0.35},
+  towel: defineOpaque('#F1ECE2', 1, {
+    relief: {slope: 0.9, wavelength: 0.003, mottle: 0.2},
   }),
+
   amberGlass: defineOpaque('#5A2A0C', 0.08),
   stoneware: defineOpaque('#D8CBB8', 0.6, {
     relief: {slope: 0.1, wavelength: 0.003, mottle: 0.12},
   }),
   foliage: {
-    ...defineOpaque('#557A4B', 0.42, {
+    ...defineOpaque('#62864E', 0.42, {
       relief: {slope: 0, wavelength: 0.05, mottle: 0.6},
     }),
     isTwoSided: true,

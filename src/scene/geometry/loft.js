@@ -192,7 +192,12 @@ export function insetSection(section, distance, overrides) {
   };
 }
 
-/** Returns a circular section. A small `radius` closes the end of a loft. */
+/** Closes the end of a loft at one point. */
+export function createPointSection(point) {
+  // A radius of 0 would leave the tangents undefined.
+  return createCircleSection(point, 1e-4);
+}
+
 export function createCircleSection([x, y, z], radius) {
   return {
     left: x - radius,
@@ -209,9 +214,9 @@ export function createPlate(section, bottom, top, fillet) {
   const centreX = (section.left + section.right) / 2;
   const centreZ = (section.back + section.front) / 2;
   return createLoft([
-    createCircleSection([centreX, bottom, centreZ], 0.01),
+    createPointSection([centreX, bottom, centreZ]),
     {...section, y: bottom, fillet: Math.min(fillet, 2)},
     {...section, y: top, fillet},
-    createCircleSection([centreX, top, centreZ], 0.01),
+    createPointSection([centreX, top, centreZ]),
   ]);
 }

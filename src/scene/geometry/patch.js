@@ -10,6 +10,8 @@ export const METRES_PER_MM = 0.001;
 /** The longest edge on a flat face. The live view stores lighting per vertex. */
 export const MAX_EDGE_MM = 120;
 
+const POINT_TOLERANCE_MM = 0.001;
+
 export function createPatch() {
   return {positions: [], normals: [], uvs: [], indices: []};
 }
@@ -69,6 +71,26 @@ export function transformPatch(patch, matrix) {
   return patch;
 }
 
+function isSamePoint(positions, a, b) {
+  return (
+    Math.abs(positions[a] - positions[b]) < POINT_TOLERANCE_MM &&
+    Math.abs(positions[a + 1] - positions[b + 1]) < POINT_TOLERANCE_MM &&
+    Math.abs(positions[a + 2] - positions[b + 2]) < POINT_TOLERANCE_MM
+  );
+}
+
+/** Grids collapse to a point at the centre of a cap and where two arcs meet. */
+function isDegenerate({positions, indices}, offset) {
+  const a = indices[offset] * 3;
+  const b = indices[offset + 1] * 3;
+  const c = indices[offset + 2] * 3;
+  return (
+    isSamePoint(positions, a, b) ||
+    isSamePoint(positions, b, c) ||
+    isSamePoint(positions, c, a)
+  );
+}
+
 /** Merges `patches` into one indexed geometry in metres. */
 export function createGeometry(patches) {
   const sumLengths = key =>
@@ -87,15 +109,18 @@ export function createGeometry(patches) {
     for (let i = 0; i < patch.uvs.length; i++) {
       uvs[vertexOffset * 2 + i] = patch.uvs[i] * METRES_PER_MM;
     }
-    for (let i = 0; i < patch.indices.length; i++) {
-      indices[indexOffset + i] = patch.indices[i] + vertexOffset;
+    for (let i = 0; i < patch.indices.length; i += 3) {
+      if (!isDegenerate(patch, i)) {
+        indices[indexOffset++] = patch.indices[i] + vertexOffset;
+        indices[indexOffset++] = patch.indices[i + 1] + vertexOffset;
+        indices[indexOffset++] = patch.indices[i + 2] + vertexOffset;
+      }
     }
     vertexOffset += patch.positions.length / 3;
-    indexOffset += patch.indices.length;
   }
   return new BufferGeometry()
     .setAttribute('position', new BufferAttribute(positions, 3))
     .setAttribute('normal', new BufferAttribute(normals, 3))
     .setAttribute('uv', new BufferAttribute(uvs, 2))
-    .setIndex(new BufferAttribute(indices, 1));
+    .setIndex(new BufferAttribute(indices.slice(0, indexOffset), 1));
 }

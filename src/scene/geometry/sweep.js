@@ -9,7 +9,7 @@ export const FORWARD = [0, 0, 1];
 const TUBE_MAX_EDGE_MM = 400;
 
 function getSideCount(radius) {
-  return Math.min(48, Math.max(6, 2 * Math.round(Math.sqrt(radius) * 1.7)));
+  return Math.min(48, Math.max(6, 2 * Math.round(radius ** 0.7 * 1.15)));
 }
 
 function getPerpendicular(direction) {

@@ -1,5 +1,10 @@
 import {createBox, getRange} from '../geometry/box';
-import {createLoft, createSection, insetSection} from '../geometry/loft';
+import {
+  createLoft,
+  createPointSection,
+  createSection,
+  insetSection,
+} from '../geometry/loft';
 import {
   FORWARD,
   createCylinder,
@@ -9,6 +14,7 @@ import {
 import {createFlange} from './fittings';
 
 const BAR_RADIUS_MM = 8;
+const ROLL_SAG_MM = 13;
 export const BASKET_FLOOR_MM = 4;
 
 /** Returns the `{y, z, radius}` of a towel rail's bar. */
@@ -34,11 +40,11 @@ export function buildTowelRail(size) {
 
 export function buildToiletRollHolder({width, depth, height}) {
   const rollRadius = Math.min(depth, height) * 0.45;
-  const y = height - 26;
+  const y = Math.min(height - 22, height - rollRadius + ROLL_SAG_MM);
   const z = depth - rollRadius;
   const postX = -width / 2 + 22;
   const rollLength = Math.min(100, width - 52);
-  const rollStart = [postX + 22, y - 13, z];
+  const rollStart = [postX + 22, y - ROLL_SAG_MM, z];
   return {
     finish: [
       createFlange([postX, y, 0], FORWARD, 22),
@@ -96,12 +102,12 @@ export function buildShowerBasket({width, depth, height}) {
   return {
     finish: [
       createLoft([
-        insetSection(outline, depth * 0.49),
+        createPointSection([0, 0, depth / 2]),
         {...outline, fillet: 2},
         {...outline, y: wallHeight, fillet: 1},
         insetSection(outline, 3, {y: wallHeight, fillet: 1}),
         insetSection(outline, 3, {y: BASKET_FLOOR_MM, fillet: 2}),
-        insetSection(outline, depth * 0.49, {y: BASKET_FLOOR_MM}),
+        createPointSection([0, BASKET_FLOOR_MM, depth / 2]),
       ]),
       createBox(getRange(width), [0, height], [0, 3], {radius: 1}),
       createTube(

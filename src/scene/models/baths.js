@@ -136,7 +136,7 @@ function narrowPatch({positions, normals}, startX, endX) {
 
 /** A single-ended bath that keeps its full depth only at the showering end. */
 export function buildShowerBath(size) {
-  const parts = buildSingleEndedBath(size, 50);
+  const parts = buildSingleEndedBath(size, 65);
   narrowPatch(parts.finish[0], 0, size.width * 0.22);
   return parts;
 }

@@ -10,7 +10,7 @@ import {createCylinder} from '../geometry/sweep';
 import {createPullHandle} from './fittings';
 
 /** The distance from the tray's edge to the glass. */
-const GLASS_INSET_MM = 22;
+const GLASS_INSET_MM = 32;
 const PROFILE_MM = 24;
 const RAIL_HEIGHT_MM = 28;
 const GLASS_THICKNESS_MM = 8;
@@ -60,8 +60,8 @@ function createRails(path, height) {
 function createDoorHandle({point, normal}, height) {
   const getPoint = y => [point[0], height * 0.52 + y, point[1]];
   return createPullHandle(getPoint(-130), getPoint(130), {
-    radius: 8,
-    reach: 36,
+    radius: 7,
+    reach: 27,
     direction: [normal[0], 0, normal[1]],
   });
 }

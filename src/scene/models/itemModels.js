@@ -1,4 +1,4 @@
-import {Matrix4} from 'three';
+import {MathUtils, Matrix4} from 'three';
 import * as accessories from './accessories';
 import * as basins from './basins';
 import * as baths from './baths';
@@ -15,6 +15,9 @@ import * as wcs from './wcs';
 
 /** Below this share of a shape's standard size its fixed details no longer fit, so the model is scaled. */
 const MIN_PARAMETRIC_SHARE = 0.65;
+
+/** A longer model is scaled too, which bounds its triangle count. */
+const MAX_PARAMETRIC_MM = 2600;
 
 const BUILDERS_BY_SHAPE_ID = {
   bathSingleEnded: baths.buildSingleEndedBath,
@@ -68,11 +71,19 @@ const BUILDERS_BY_SHAPE_ID = {
   showerBasket: accessories.buildShowerBasket,
 };
 
+function getParametricLength(lengthMm, standardMm) {
+  return MathUtils.clamp(
+    lengthMm,
+    standardMm * MIN_PARAMETRIC_SHARE,
+    MAX_PARAMETRIC_MM,
+  );
+}
+
 function buildItemParts({shape, widthMm, depthMm, heightMm, isMirrored}) {
   const size = {
-    width: Math.max(widthMm, shape.widthMm * MIN_PARAMETRIC_SHARE),
-    depth: Math.max(depthMm, shape.depthMm * MIN_PARAMETRIC_SHARE),
-    height: Math.max(heightMm, shape.heightMm * MIN_PARAMETRIC_SHARE),
+    width: getParametricLength(widthMm, shape.widthMm),
+    depth: getParametricLength(depthMm, shape.depthMm),
+    height: getParametricLength(heightMm, shape.heightMm),
   };
   const parts = BUILDERS_BY_SHAPE_ID[shape.id](size);
   const scale = [

@@ -1,7 +1,7 @@
 import {Matrix4} from 'three';
 import {createBox, getRange} from '../geometry/box';
 import {
-  createCircleSection,
+  createPointSection,
   createLoft,
   createSection,
   insetSection,
@@ -31,7 +31,7 @@ function buildFramedMirror({width, depth, height}, radius) {
     400,
   );
   const glass = createLoft(
-    [glassOutline, createCircleSection([0, glassDepth, height / 2], 0.001)],
+    [glassOutline, createPointSection([0, glassDepth, height / 2])],
     400,
   );
   return transformParts(

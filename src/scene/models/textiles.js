@@ -1,6 +1,9 @@
-import {createBox, getRange} from '../geometry/box';
+import {getRange} from '../geometry/box';
 import {sampleFilletedPolyline} from '../geometry/polyline';
 import {createSheet, getFractions} from '../geometry/sheet';
+
+const MAT_RIB_PITCH_MM = 26;
+const MAT_RIB_HEIGHTS_MM = [6, 13, 15.5, 13];
 
 /**
  * Sweeps a band of cloth with rounded edges along `[0, y, z]` samples.
@@ -115,12 +118,31 @@ export function buildHangingTowel(y, z, length) {
   return {towel: [createSheet(strips, true)]};
 }
 
-/** A bath mat with a border, centred on x and running from z = 0 to `depth`. */
+/** A ribbed bath mat, centred on x and running from z = 0 to `depth`. */
 export function buildBathMat(width, depth) {
-  return {
-    mat: [
-      createBox(getRange(width), [-6, 8], [0, depth], {radius: 7}),
-      createBox(getRange(width - 70), [0, 14], [35, depth - 35], {radius: 7}),
-    ],
-  };
+  const ribCount = Math.round(depth / MAT_RIB_PITCH_MM);
+  const columns = [
+    0,
+    ...getFractions(8).map(fraction => (10 + fraction * (width - 20)) / width),
+    1,
+  ];
+  const strips = columns.map((across, column) =>
+    getFractions(ribCount * MAT_RIB_HEIGHTS_MM.length).map((along, row) => {
+      const isEdge =
+        column === 0 ||
+        column === columns.length - 1 ||
+        along === 0 ||
+        along === 1;
+      const height =
+        MAT_RIB_HEIGHTS_MM[row % MAT_RIB_HEIGHTS_MM.length] +
+        Math.sin(column * 2.1 + row * 0.37);
+      // Cloth never lies quite square.
+      return [
+        (across - 0.5) * width + 3 * Math.sin(along * 7 + column),
+        isEdge ? 0 : height,
+        along * depth + 3 * Math.sin(across * 8 + along * 3),
+      ];
+    }),
+  );
+  return {towel: [createSheet(strips)]};
 }

@@ -1,5 +1,5 @@
 import {
-  createCircleSection,
+  createPointSection,
   createLoft,
   createPlate,
   createSection,
@@ -49,7 +49,7 @@ function buildPan({width, depth}, seatTop, seatBack, getLowerSections) {
   const body = createLoft([
     ...getLowerSections(outline, rimHeight),
     insetSection(outline, 3, {back: 0, y: rimHeight, fillet: 8}),
-    createCircleSection([0, rimHeight, depth / 2], 0.01),
+    createPointSection([0, rimHeight, depth / 2]),
   ]);
   return mergeParts({finish: [body]}, buildSeat(outline, rimHeight, seatBack));
 }
@@ -68,7 +68,7 @@ function getFloorStandingSections(outline, rimHeight) {
 
 function getWallHungSections(outline, rimHeight) {
   return [
-    createCircleSection([0, 0, outline.front * 0.2], 0.01),
+    createPointSection([0, 0, outline.front * 0.2]),
     insetSection(outline, outline.right * 0.28, {
       back: 0,
       front: outline.front * 0.68,

@@ -1,3 +1,7 @@
+/** No real surface reflects all of the light, or none, so colours map to this range. */
+export const BLACK_ALBEDO = 0.016;
+export const WHITE_ALBEDO = 0.9;
+
 /**
  * The appearance of every material, as GLSL ES 3.00. The live view and the path
  * tracer both include it; createSurfaceResources supplies its uniforms, and
@@ -14,12 +18,13 @@ const int KIND_GLASS = 2;
 const int KIND_EMISSIVE = 3;
 
 const float SURFACE_NOISE_SIZE = 64.0;
+// Hides the noise's square lattice.
+const mat2 NOISE_ROTATION = mat2(0.83, 0.56, -0.56, 0.83);
 const float TILE_EDGE_WIDTH = 0.0028;
 const float TILE_EDGE_SLOPE = 0.5;
 const float MIN_VISIBLE_JOINT = 0.0007;
 const float GROUT_OCCLUSION = 0.74;
 const float GROUT_ROUGHNESS = 0.9;
-const float TEXTURE_ALBEDO_SCALE = 0.9;
 
 struct Surface {
   int kind;
@@ -134,12 +139,13 @@ Surface evaluateSurface(int materialId, vec2 uv, vec3 normal, vec2 footprint) {
     float texelsPerMetre = float(textureSize(surfaceTextures, 0).x) * sqrt(0.5 * dot(columns, columns));
     vec3 texel = textureLod(surfaceTextures, vec3(coordinates, finish.z), log2(meanFootprint * texelsPerMetre)).rgb;
     vec3 linearTexel = texel * (texel * (texel * 0.305306 + 0.682171) + 0.012523);
+    vec3 textureAlbedo = mix(vec3(${BLACK_ALBEDO}), vec3(${WHITE_ALBEDO}), linearTexel);
     vec4 mean = readMaterialColumn(materialId, 8);
-    surface.albedo *= max(1.0 + mean.a * (TEXTURE_ALBEDO_SCALE * linearTexel / mean.rgb - 1.0), 0.0);
+    surface.albedo *= max(1.0 + mean.a * (textureAlbedo / mean.rgb - 1.0), 0.0);
   }
 
   if (relief.y > 0.0) {
-    vec4 noise = sampleSurfaceNoise(local * relief.y + random.yx * 97.0);
+    vec4 noise = sampleSurfaceNoise(NOISE_ROTATION * local * relief.y + random.yx * 97.0);
     noise *= clamp(1.6 - meanFootprint * relief.y, 0.0, 1.0);
     slope += noise.xy * relief.x;
     surface.albedo *= 1.0 + noise.z * relief.z;
