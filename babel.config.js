@@ -20,12 +20,19 @@ const alias = Object.fromEntries(
   ALIASED_DIRECTORIES.map(name => [name, path.join(__dirname, 'src', name)]),
 );
 
+const E2E_DIRECTORY = path.join(__dirname, 'e2e', path.sep);
+
+const isBrowserTest = filename => Boolean(filename?.startsWith(E2E_DIRECTORY));
+const isPackage = filename => Boolean(filename?.includes('node_modules'));
+
 module.exports = {
-  presets: ['babel-preset-expo'],
   overrides: [
+    {exclude: isBrowserTest, presets: ['babel-preset-expo']},
+    // Playwright reads the source text of test functions, so their syntax must stay.
     {
-      exclude: filename => Boolean(filename?.includes('node_modules')),
-      plugins: [['module-resolver', {alias}]],
+      test: isBrowserTest,
+      plugins: ['@babel/plugin-transform-modules-commonjs'],
     },
+    {exclude: isPackage, plugins: [['module-resolver', {alias}]]},
   ],
 };

@@ -23,6 +23,9 @@ export function getBrowserOptions() {
     args: [
       '--use-angle=swiftshader',
       '--enable-unsafe-swiftshader',
+      // Compositing through SwiftShader is several times slower than Chromium's software path.
+      '--disable-gpu-compositing',
+      '--disable-gpu-rasterization',
       '--disable-quic',
     ],
   };

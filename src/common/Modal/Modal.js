@@ -21,9 +21,7 @@ export function Modal({isVisible, onClose, children}) {
       isVisible
       animationIn="fadeIn"
       animationInTiming={durationMs}
-      backdropTransitionInTiming={durationMs}
-      backdropColor={colors.navigation}
-      backdropOpacity={0.5}
+      hasBackdrop={false}
       statusBarTranslucent
       navigationBarTranslucent
       onBackButtonPress={onClose}
@@ -33,7 +31,7 @@ export function Modal({isVisible, onClose, children}) {
           aria-hidden
           onStartShouldSetResponder={() => true}
           onResponderRelease={onClose}
-          style={StyleSheet.absoluteFill}
+          style={[StyleSheet.absoluteFill, styles.backdrop]}
         />
         <KeyboardSafeView style={styles.content}>{children}</KeyboardSafeView>
         <KeyboardControls />
@@ -45,6 +43,7 @@ export function Modal({isVisible, onClose, children}) {
 
 const styles = StyleSheet.create({
   modal: {margin: 0},
+  backdrop: {backgroundColor: colors.navigation, opacity: 0.5},
   fill: {flex: 1},
   content: {pointerEvents: 'box-none'},
 });
