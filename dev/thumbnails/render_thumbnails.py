@@ -15,7 +15,7 @@ KEY_LIGHT_DIRECTION = Vector((-0.75, -0.55, 1)).normalized()
 FRAME_MARGIN = 1.1
 
 # Radiance along a tilted axis, from below (0) to above (1). The dark band gives chrome its outline.
-SKY_STOPS = [(0, 0.55), (0.2, 0.85), (0.3, 0.03), (0.38, 0.06), (0.46, 0.9), (1, 0.66)]
+SKY_STOPS = [(0, 0.6), (0.11, 0.8), (0.16, 0.03), (0.24, 0.06), (0.33, 0.75), (1, 0.64)]
 
 
 def convert_vectors(values):
@@ -67,7 +67,8 @@ def set_up_studio(job):
     scene.render.engine = "CYCLES"
     scene.cycles.samples = job["sampleCount"]
     scene.cycles.use_denoising = False
-    scene.cycles.max_bounces = 5
+    scene.cycles.diffuse_bounces = 3
+    scene.cycles.glossy_bounces = 10
     scene.cycles.caustics_reflective = False
     scene.render.film_transparent = True
     scene.render.resolution_x = job["widthPx"]

@@ -8,10 +8,10 @@ import {SegmentedControl} from 'common/SegmentedControl/SegmentedControl';
 import {SwatchPicker} from 'common/SwatchPicker/SwatchPicker';
 import {SwitchRow} from 'common/SwitchRow/SwitchRow';
 import {Text} from 'common/Text/Text';
+import {PAINT_COLOURS} from 'domain/catalogue/paints';
 import {putRecord} from 'domain/recordChanges';
 import {useBackButton} from 'hooks/useBackButton';
 import strings from 'localization/en';
-import {DEFAULT_PAINT_COLOUR} from 'scene/description/materials';
 import {applyDesignEdit} from 'store/design/actions';
 import {selectIsReadOnly} from 'store/session/selectors';
 import {styles} from './styles';
@@ -23,18 +23,7 @@ const LIGHTING_OPTIONS = [
   {value: 'evening', label: text.lightingOptions.evening, icon: Moon},
 ];
 
-const PAINT_OPTIONS = Object.entries({
-  chalk: DEFAULT_PAINT_COLOUR,
-  linen: '#E7DCCB',
-  pebble: '#CDC9C2',
-  blush: '#E6C9BE',
-  mist: '#C5D3DA',
-  sage: '#B4C0AA',
-  clay: '#C08A6E',
-  forest: '#46604F',
-  ink: '#33465E',
-  charcoal: '#4A4D50',
-}).map(([id, colour]) => ({
+const PAINT_OPTIONS = Object.entries(PAINT_COLOURS).map(([id, colour]) => ({
   value: colour,
   colour,
   label: text.paintColours[id],
@@ -54,7 +43,7 @@ export function AppearancePanel({
   useBackButton(onClose, true);
 
   function changePaint(colour) {
-    const paintColour = colour === DEFAULT_PAINT_COLOUR ? null : colour;
+    const paintColour = colour === PAINT_COLOURS.chalk ? null : colour;
     dispatch(
       applyDesignEdit({
         projectId,
@@ -81,7 +70,7 @@ export function AppearancePanel({
         <SwatchPicker
           label={text.paint}
           options={PAINT_OPTIONS}
-          value={room.paintColour ?? DEFAULT_PAINT_COLOUR}
+          value={room.paintColour ?? PAINT_COLOURS.chalk}
           onChange={changePaint}
           disabled={isReadOnly}
         />

@@ -9,6 +9,8 @@ import {renderScreen} from '../../../dev/testing/renderScreen';
 import {CaptureOverlay} from '../Capture/CaptureOverlay';
 import {RoomViewScreen} from './RoomViewScreen';
 
+jest.mock('../Capture/CaptureOverlay', () => ({CaptureOverlay: () => null}));
+
 const design = buildDemoDesign('cloakroom');
 const {projectId} = design;
 
@@ -84,7 +86,6 @@ test('a capture from the orbit is taken inside the room', async () => {
     screen.UNSAFE_getByType(CaptureOverlay).props;
   const [x, y, z] = camera.position;
   expect(sceneDescription.bounds.containsPoint({x, y, z})).toBe(true);
-  await act(async () => {});
 });
 
 test('a read-only account can neither paint nor capture', async () => {

@@ -3,8 +3,11 @@ import {
   clampValue,
   getDistance,
   getUnitVector,
+  getMidpoint,
   getVectorAngle,
+  movePoint,
 } from 'domain/geometry/vector';
+import {getOpeningSegment} from 'domain/room/openings';
 import {
   createDepthLookup,
   findOccluders,
@@ -68,6 +71,7 @@ const WEIGHTS_BY_CATEGORY = {
   furniture: 1,
   showerFitting: 1,
   radiator: 0.6,
+  window: 2,
 };
 const ROOM_TURNS_DEG = [-36, -24, -12, 0, 12, 24, 36];
 const SUBJECT_TURNS_DEG = [-12, 0, 12];
@@ -95,6 +99,27 @@ export function getViewpointIds({items}) {
   );
 }
 
+/** Describes each window with the fields of an item that framing reads. */
+function getWindowItems({openings, outline}) {
+  return openings.flatMap(opening => {
+    const segment =
+      opening.type === 'window' && getOpeningSegment(opening, outline);
+    if (!segment) {
+      return [];
+    }
+    const {start, end, wall} = segment;
+    return {
+      id: opening.id,
+      category: 'window',
+      centre: movePoint(getMidpoint(start, end), wall.inwardNormal, 10),
+      footprint: [start, end],
+      frame: {yAxis: wall.inwardNormal},
+      bottomMm: opening.sillMm,
+      topMm: opening.sillMm + opening.heightMm,
+    };
+  });
+}
+
 /** Returns `{item, weight}` for each item that counts; the weights sum to 1. */
 function weighItems(items, subject) {
   const entries = items
@@ -118,7 +143,10 @@ function searchPose(design, viewpointId, preferredHeadingDeg) {
   const {heightMm, focusMm, fovsDeg} = SUBJECTS[viewpointId];
   const {outline} = design;
   const subject = findSubjectItem(design.items, viewpointId);
-  const weightedItems = weighItems(design.items, subject);
+  const weightedItems = weighItems(
+    [...design.items, ...getWindowItems(design)],
+    subject,
+  );
   const aim = subject?.centre ?? outline.interiorPoint;
   const diagonalMm = Math.hypot(
     outline.bounds.maxX - outline.bounds.minX,

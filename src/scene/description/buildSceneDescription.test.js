@@ -126,6 +126,20 @@ describe('room', () => {
   });
 });
 
+test.each(['family', 'enSuite', 'master', 'cloakroom'])(
+  'every normal of %s has unit length',
+  name => {
+    const normal = new Vector3();
+    const hasUnitNormals = ({geometry: {attributes}}) =>
+      Array.from({length: attributes.normal.count}, (_, index) =>
+        normal.fromBufferAttribute(attributes.normal, index).length(),
+      ).every(length => Math.abs(length - 1) < 1e-3);
+    expect(
+      buildSceneDescription(buildDemoDesign(name)).meshes.every(hasUnitNormals),
+    ).toBe(true);
+  },
+);
+
 describe('items', () => {
   test('an item on the right wall faces into the room', () => {
     const description = describeRoom({

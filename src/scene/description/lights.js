@@ -9,7 +9,7 @@ const DOWNLIGHT_PITCH_MM = 1350;
 const DOWNLIGHT_CLEARANCE_MM = 200;
 const MAX_DOWNLIGHT_COUNT = 8;
 const MAX_WINDOW_LIGHT_COUNT = 4;
-const BEAM_EXPONENT = 1.5;
+const BEAM_EXPONENT = 3;
 
 /** Allows for the light that furniture, doors and glazing absorb. */
 const CONTENTS_ABSORPTION = 0.06;
@@ -24,7 +24,7 @@ const WINDOW_TRANSMISSION = 0.8;
 export const LIGHTING_PRESETS = {
   daylight: {
     level: 0.86,
-    windowShare: 0.66,
+    windowShare: 0.7,
     windowColour: [0.95, 1, 1.07],
     lampColour: [1.04, 0.99, 0.93],
     windowEmission: [2.3, 2.45, 2.7],

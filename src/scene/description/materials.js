@@ -1,13 +1,12 @@
 import {Color, MathUtils} from 'three';
 import {TEXTURES} from 'assets/textures';
 import {FINISHES} from 'domain/catalogue/finishes';
+import {PAINT_COLOURS} from 'domain/catalogue/paints';
 import {getShapeById} from 'domain/catalogue/shapes';
 import {getTileAppearance} from 'domain/tiling/appearance';
 import {getTileSize} from 'domain/tiling/tileProduct';
 import {METRES_PER_MM} from '../geometry/patch';
 import {BLACK_ALBEDO, WHITE_ALBEDO} from '../surface/surfaceChunk';
-
-export const DEFAULT_PAINT_COLOUR = '#F2EFE9';
 
 const MISSING_PHOTO_COLOUR = '#B4B4B4';
 const PHOTO_REPEAT_MM = 600;
@@ -89,6 +88,8 @@ function createFinishMaterial(finishId) {
     : defineOpaque(colour, ROUGHNESS_BY_MATERIAL[material]);
 }
 
+const PILE = {slope: 0.9, wavelength: 0.003, mottle: 0.2};
+
 /** The material of each slot that does not depend on the item or the lighting. */
 const SLOT_MATERIALS = {
   ceramic: createFinishMaterial('white'),
@@ -116,9 +117,8 @@ const SLOT_MATERIALS = {
     relief: {slope: 0, wavelength: 0.2, mottle: 0.1},
   }),
   paper: defineOpaque('#F7F4EC', 0.9),
-  towel: defineOpaque('#F1ECE2', 1, {
-    relief: {slope: 0.9, wavelength: 0.003, mottle: 0.2},
-  }),
+  towel: defineOpaque('#F6F3EC', 1, {relief: PILE}),
+  handTowel: defineOpaque('#B7A28C', 1, {relief: PILE}),
 
   amberGlass: defineOpaque('#5A2A0C', 0.08),
   stoneware: defineOpaque('#D8CBB8', 0.6, {
@@ -140,7 +140,7 @@ export function getNamedMaterial(name) {
 export function createPaintMaterial(hexColour) {
   return {
     name: 'paint',
-    ...defineOpaque(hexColour ?? DEFAULT_PAINT_COLOUR, 0.7),
+    ...defineOpaque(hexColour ?? PAINT_COLOURS.chalk, 0.7),
   };
 }
 

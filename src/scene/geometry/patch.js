@@ -16,11 +16,15 @@ export function createPatch() {
   return {positions: [], normals: [], uvs: [], indices: []};
 }
 
-/** Appends a vertex and normalises (`nx`, `ny`, `nz`). Its uv is an oblique projection. */
+/** Appends a vertex whose uv is an oblique projection. A zero normal, as at a cloth's corner, points up. */
 export function addVertex(patch, x, y, z, nx, ny, nz) {
-  const length = Math.sqrt(nx * nx + ny * ny + nz * nz) || 1;
+  const length = Math.sqrt(nx * nx + ny * ny + nz * nz);
   patch.positions.push(x, y, z);
-  patch.normals.push(nx / length, ny / length, nz / length);
+  if (length > 0) {
+    patch.normals.push(nx / length, ny / length, nz / length);
+  } else {
+    patch.normals.push(0, 1, 0);
+  }
   patch.uvs.push(x + 0.7 * z, y + 0.7 * z);
 }
 

@@ -136,7 +136,10 @@ function narrowPatch({positions, normals}, startX, endX) {
 
 /** A single-ended bath that keeps its full depth only at the showering end. */
 export function buildShowerBath(size) {
-  const parts = buildSingleEndedBath(size, 65);
+  const parts = buildSingleEndedBath(
+    size,
+    Math.max(size.width, size.depth) / 26,
+  );
   narrowPatch(parts.finish[0], 0, size.width * 0.22);
   return parts;
 }

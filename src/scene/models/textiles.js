@@ -48,31 +48,51 @@ function createCloth(samples, width, thickness, displace) {
   return createSheet(strips, true);
 }
 
-/** A folded towel over a bar that runs along x at `{y, z}`. */
-export function buildDrapedTowel({y, z, radius}, width, length) {
-  const thickness = 15;
-  const reach = radius + thickness / 2 + 1;
+function getDrapeSamples({y, z}, reach, length) {
   const path = [
-    [0, y - length * 0.84, z - reach - 1],
+    [0, y - length * 0.84, z - reach],
     [0, y + reach, z - reach],
     [0, y + reach, z + reach],
-    [0, y - length, z + reach + 5],
+    [0, y - length, z + reach],
   ];
-  const samples = sampleFilletedPolyline(path, [0, reach, reach, 0], 55);
+  return sampleFilletedPolyline(path, [0, reach, reach, 0], 60);
+}
+
+/** A bath towel over a bar that runs along x at `{y, z}`, with a hand towel on top. */
+export function buildDrapedTowel(bar, width, length) {
+  const thickness = 14;
+  const reach = bar.radius + thickness / 2 + 1;
   const displace = (x, point) => {
-    const drop = Math.max(0, y - point[1]) / length;
+    const drop = Math.max(0, bar.y - point[1]) / length;
     const wave =
-      1 +
+      1.5 +
       Math.sin(x / 31 + drop * 1.7) * 0.6 +
       Math.sin(x / 67 - drop * 2.9 + 1) * 0.4;
-    const side = point[2] > z ? 1 : -0.4;
+    const side = point[2] > bar.z ? 1 : -0.4;
     return [
       x * -0.05 * drop + side * 5 * drop,
       (x / width) * 12 * drop * side,
-      wave * 8 * drop * side,
+      wave * 9 * drop * side,
     ];
   };
-  return {towel: [createCloth(samples, width, thickness, displace)]};
+  return {
+    towel: [
+      createCloth(
+        getDrapeSamples(bar, reach, length),
+        width,
+        thickness,
+        displace,
+      ),
+    ],
+    handTowel: [
+      createCloth(
+        getDrapeSamples(bar, reach + thickness, length * 0.58),
+        width * 0.62,
+        thickness - 3,
+        displace,
+      ),
+    ],
+  };
 }
 
 /** A towel folded in three, lying on y = 0 with its folds along x. */
@@ -94,7 +114,7 @@ export function buildFoldedTowel(width, depth) {
     Math.sin(x / 45 + point[2] / 60) * point[1] * 0.03,
     Math.sin(x / 70 + point[1]) * 2,
   ];
-  return {towel: [createCloth(samples, width, thickness, displace)]};
+  return {handTowel: [createCloth(samples, width, thickness, displace)]};
 }
 
 /** A hand towel gathered on a hook at `[0, y, z]`. */
@@ -115,7 +135,7 @@ export function buildHangingTowel(y, z, length) {
         ];
       });
     });
-  return {towel: [createSheet(strips, true)]};
+  return {handTowel: [createSheet(strips, true)]};
 }
 
 /** A ribbed bath mat, centred on x and running from z = 0 to `depth`. */
