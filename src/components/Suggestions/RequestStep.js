@@ -19,6 +19,12 @@ const PANEL_WIDTH = 400;
 /** Ticking one of these clears the other. */
 const ALTERNATIVE_FIXTURE_IDS = {basin: 'vanity', vanity: 'basin'};
 
+function getPictureShapeId(fixtureId) {
+  return fixtureId === 'shower'
+    ? 'enclosureSquare'
+    : FIXTURES[fixtureId].standardShapeIds[0];
+}
+
 function FixtureCard({fixtureId, product, isChecked, isPlaced, onPress}) {
   return (
     <OptionCard
@@ -77,11 +83,7 @@ export function RequestStep({design, catalogue, request, onChange, onSubmit}) {
           <FixtureCard
             key={fixtureId}
             fixtureId={fixtureId}
-            product={
-              catalogue.genericByShapeId[
-                FIXTURES[fixtureId].standardShapeIds[0]
-              ]
-            }
+            product={catalogue.genericByShapeId[getPictureShapeId(fixtureId)]}
             isChecked={fixtureIds.includes(fixtureId)}
             isPlaced={placedFixtureIds.includes(fixtureId)}
             onPress={() => toggleFixture(fixtureId)}
