@@ -13,10 +13,26 @@ test('elevations', async ({app, account, saveScreenshot}) => {
   await saveScreenshot('elevation-selected');
 });
 
-test('elevation of a shower wall', async ({app, account, saveScreenshot}) => {
+test('elevation of a shower wall, and its shared sheets', async ({
+  app,
+  account,
+  saveScreenshot,
+}, testInfo) => {
   await account.seedProject('enSuite');
   await app.signIn(account);
   await app.openProject();
   await app.openView('Elevations');
+  await app
+    .getByRole('img', 'Elevation of wall A')
+    .getByText('Centres')
+    .waitFor();
   await saveScreenshot('elevation-shower');
+
+  for (const sheet of ['wall', 'plan']) {
+    const download = app.page.waitForEvent('download', {timeout: 90000});
+    await app.tap(`Share ${sheet}`);
+    await (
+      await download
+    ).saveAs(`output/screenshots/${testInfo.project.name}/shared-${sheet}.jpg`);
+  }
 });

@@ -8,6 +8,7 @@ import Animated, {
   withSequence,
   withTiming,
 } from 'react-native-reanimated';
+import {scheduleOnRN} from 'react-native-worklets';
 import {IconButton} from 'common/IconButton/IconButton';
 import {MeasuredView} from 'common/MeasuredView/MeasuredView';
 import {Text} from 'common/Text/Text';
@@ -15,7 +16,6 @@ import {ElevationDrawing} from 'drawings/elevation/ElevationDrawing';
 import {useLayout} from 'hooks/useLayout';
 import strings from 'localization/en';
 import {MOTION_DURATION_MS} from 'theme';
-import {scheduleOnRN} from 'react-native-worklets';
 import {styles} from './styles';
 
 const text = strings.elevations;
@@ -45,7 +45,6 @@ export function WallSheet({design, elevation, selectedItemId, onTurn}) {
   }
 
   const swipe = Gesture.Pan()
-    .withTestId('elevationSwipe')
     .activeOffsetX([-ACTIVATION_DISTANCE_PX, ACTIVATION_DISTANCE_PX])
     .onUpdate(event => translationX.set(event.translationX))
     .onEnd((event, isCompleted) => {

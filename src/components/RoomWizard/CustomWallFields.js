@@ -6,7 +6,7 @@ import {View} from 'react-native';
 import {Button} from 'common/Button/Button';
 import {IconButton} from 'common/IconButton/IconButton';
 import {SegmentedControl} from 'common/SegmentedControl/SegmentedControl';
-import {addWall, removeWall} from 'domain/room/draft';
+import {removeWall} from 'domain/room/draft';
 import {getFieldId} from 'domain/room/draftFields';
 import {WALL_COUNT_LIMITS} from 'domain/room/limits';
 import strings from 'localization/en';
@@ -72,16 +72,11 @@ export function CustomWallFields({
   sequence,
   autoFocusFieldId,
   onChangeDraft,
+  onAddWall,
 }) {
   const {fields, outline} = evaluation;
   const findField = (kind, wall) =>
     fields.find(field => field.id === getFieldId(kind, wall.id));
-
-  function handleAddWall() {
-    const nextDraft = addWall(draft);
-    onChangeDraft(nextDraft);
-    sequence.activateField(getFieldId('wallLength', nextDraft.walls.at(-1).id));
-  }
 
   return outline.walls.map(wall => {
     const lengthField = findField('wallLength', wall);
@@ -118,7 +113,7 @@ export function CustomWallFields({
               icon={Plus}
               label={text.addWall}
               disabled={outline.walls.length >= WALL_COUNT_LIMITS.max}
-              onPress={handleAddWall}
+              onPress={onAddWall}
               style={styles.fill}
             />
             {removeButton}

@@ -3,6 +3,7 @@ import {useState} from 'react';
 import {useSelector} from 'react-redux';
 import {PanelLayout} from 'common/Panel/PanelLayout';
 import {
+  addWall,
   putOpeningDraft,
   removeOpeningDraft,
   setRoomFieldText,
@@ -63,6 +64,14 @@ export function MeasureStep({
     },
   });
 
+  function appendWall() {
+    const nextDraft = addWall(draft);
+    const fieldId = getFieldId('wallLength', nextDraft.walls.at(-1).id);
+    onChangeDraft(nextDraft);
+    sequence.activateField(fieldId);
+    setAutoFocusFieldId(isConnected ? null : fieldId);
+  }
+
   function selectOpening(openingId) {
     setAutoFocusFieldId(null);
     setSelectedOpeningId(openingId);
@@ -118,6 +127,7 @@ export function MeasureStep({
       autoFocusFieldId={autoFocusFieldId}
       notice={notice}
       onChangeDraft={onChangeDraft}
+      onAddWall={appendWall}
       onSelectOpening={selectOpening}
       onAddOpening={addOpening}
       onBack={onBack}

@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import Crosshair from 'lucide-react-native/icons/crosshair';
 import {useEffect, useState} from 'react';
-import {View} from 'react-native';
+import {Platform, View} from 'react-native';
 import {useSelector} from 'react-redux';
 import {Button} from 'common/Button/Button';
 import {NumberInput} from 'common/NumberField/NumberInput';
@@ -12,6 +12,9 @@ import {selectIsRangefinderConnected} from 'store/rangefinder/selectors';
 import {styles} from './styles';
 
 const TYPING_PAUSE_MS = 900;
+
+// On iOS a return key type adds a second toolbar above a number pad.
+const RETURN_KEY_TYPE = Platform.select({android: 'next'});
 
 /** False while text keeps changing: "24" on the way to "2400" is not yet a mistake. */
 function useIsSettled(text) {
@@ -85,8 +88,8 @@ export function MeasuredField({
         }
         isHighlighted={isActive}
         autoFocus={autoFocus}
-        returnKeyType="next"
-        blurOnSubmit={false}
+        returnKeyType={RETURN_KEY_TYPE}
+        submitBehavior="submit"
         onFocus={() => sequence.activateField(field.id)}
         onChangeText={text => sequence.changeText(field, text)}
         onSubmitEditing={() => sequence.focusNextField(field)}

@@ -39,6 +39,7 @@ export function RoomPanel({
   autoFocusFieldId,
   notice,
   onChangeDraft,
+  onAddWall,
   onSelectOpening,
   onAddOpening,
   onBack,
@@ -75,6 +76,7 @@ export function RoomPanel({
       footer={footer}
       isFooterPinned
       scrollRef={sequence.scrollRef}>
+      {notice}
       <Text variant="label" color="textSecondary" style={styles.hint}>
         {getMeasureHint(sequence.activeField, evaluation, isConnected)}
       </Text>
@@ -84,6 +86,7 @@ export function RoomPanel({
           evaluation={evaluation}
           sequence={sequence}
           autoFocusFieldId={autoFocusFieldId}
+          onAddWall={onAddWall}
           onChangeDraft={onChangeDraft}
         />
       )}
@@ -118,7 +121,6 @@ export function RoomPanel({
         onSelect={onSelectOpening}
         onAdd={onAddOpening}
       />
-      {notice}
     </Panel>
   );
 }

@@ -1,6 +1,6 @@
 import {useIsFocused} from '@react-navigation/native';
 import Ruler from 'lucide-react-native/icons/ruler';
-import {useState} from 'react';
+import {useEffect, useState} from 'react';
 import {Keyboard} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
 import {EmptyState} from 'common/EmptyState/EmptyState';
@@ -11,6 +11,7 @@ import {changeLayout, createDraft} from 'domain/room/draft';
 import {buildRoomChanges} from 'domain/room/roomEdit';
 import {useBackButton} from 'hooks/useBackButton';
 import {useRangefinderConnection} from 'hooks/useRangefinder';
+import {useServices} from 'hooks/useServices';
 import strings from 'localization/en';
 import {ROUTES} from 'navigation/routes';
 import {useSwitchView} from 'navigation/useSwitchView';
@@ -18,6 +19,7 @@ import {applyDesignEdit} from 'store/design/actions';
 import {selectProject} from 'store/records/selectors';
 import {selectIsReadOnly} from 'store/session/selectors';
 import {colors} from 'theme';
+import {AccountBanner} from '../SyncStatus/AccountBanner';
 import {MeasureStep} from './MeasureStep';
 import {ReviewStep} from './ReviewStep';
 import {ShapeStep} from './ShapeStep';
@@ -45,6 +47,20 @@ function UnsavedChangesNotice({onDiscard}) {
   );
 }
 
+/** Tells a user who goes back that the plan still has the saved room. Saving leaves by a reset instead. */
+function useUnsavedEditToast(navigation, hasUnsavedEdit) {
+  const {notifier} = useServices();
+  useEffect(
+    () =>
+      navigation.addListener('beforeRemove', ({data: {action}}) => {
+        if (hasUnsavedEdit && action.type !== 'RESET') {
+          notifier.showToast({type: 'info', text: text.editKept});
+        }
+      }),
+    [navigation, notifier, hasUnsavedEdit],
+  );
+}
+
 /** Measures a new room, or edits the saved one. Closing it keeps the draft. */
 export function RoomWizardScreen({navigation, route}) {
   const {projectId} = route.params;
@@ -58,7 +74,15 @@ export function RoomWizardScreen({navigation, route}) {
   const {design, draft, evaluation, hasStoredDraft, setDraft} =
     useRoomDraft(projectId);
   const [step, setStep] = useState(draft ? 'measure' : 'shape');
+  const hasUnsavedEdit = Boolean(design) && hasStoredDraft;
+  const [isRestoredEdit, setIsRestoredEdit] = useState(hasUnsavedEdit);
   useRangefinderConnection();
+  useUnsavedEditToast(navigation, hasUnsavedEdit);
+
+  function discardEdit() {
+    setDraft(null);
+    setIsRestoredEdit(false);
+  }
 
   function openStep(nextStep) {
     Keyboard.dismiss();
@@ -122,10 +146,7 @@ export function RoomWizardScreen({navigation, route}) {
         draft={draft}
         evaluation={evaluation}
         notice={
-          design &&
-          hasStoredDraft && (
-            <UnsavedChangesNotice onDiscard={() => setDraft(null)} />
-          )
+          isRestoredEdit && <UnsavedChangesNotice onDiscard={discardEdit} />
         }
         onChangeDraft={setDraft}
         onBack={() => openStep('shape')}
@@ -142,6 +163,7 @@ export function RoomWizardScreen({navigation, route}) {
         isReadOnly={isReadOnly}
         onClose={() => navigation.goBack()}
       />
+      <AccountBanner />
       {renderStep()}
     </Screen>
   );

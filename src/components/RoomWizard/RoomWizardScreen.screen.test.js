@@ -169,9 +169,19 @@ describe('a furnished room', () => {
     expect(getFootprints(getDesign())).toEqual(getFootprints(design));
   });
 
-  test('goes back to its saved lengths when the changes are discarded', async () => {
-    await renderWizard({design: buildDemoDesign('family')});
+  test('says that the plan is unchanged when an edit is left unsaved', async () => {
+    const {services} = await renderWizard({design: buildDemoDesign('family')});
     enterText('Wall A', 3000);
+    await press('Close');
+    expect(services.notifier.toasts).toMatchObject([
+      {text: expect.stringMatching(/^The plan hasn’t changed/)},
+    ]);
+  });
+
+  test('goes back to its saved lengths when an earlier edit is discarded', async () => {
+    const {reopen} = await renderWizard({design: buildDemoDesign('family')});
+    enterText('Wall A', 3000);
+    reopen();
     await press('Go back to the saved room');
     await press('Discard');
     expect(screen.getByLabelText('Wall A')).toHaveDisplayValue('2400');

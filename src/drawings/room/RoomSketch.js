@@ -1,6 +1,6 @@
 import Svg, {Circle, G, Path, Text} from 'react-native-svg';
-import {getDistanceToBoundary} from 'domain/geometry/polygon';
-import {getDistance, getMidpoint, movePoint} from 'domain/geometry/vector';
+import {getDistanceToBoundary, getVertexMean} from 'domain/geometry/polygon';
+import {addVectors, getDistance, getMidpoint} from 'domain/geometry/vector';
 import {
   getConflictWallIds,
   getUnmeasuredWallIds,
@@ -22,7 +22,8 @@ import {WallBadges} from './WallBadges';
 import {getSketchDimensions} from './sketchDimensions';
 
 const MIN_AREA_CLEARANCE_PX = 60;
-const GAP_LABEL_OFFSET_PX = 52;
+const GAP_LABEL_OFFSET_PX = {x: -44, y: -30};
+const MIN_GAP_LABEL_X_PX = 40;
 
 function DashedLine({start, end, variant}) {
   return (
@@ -67,11 +68,8 @@ function ClosureGap({outline, viewport, gapMm}) {
       )
     );
   }
-  const labelCentre = movePoint(
-    getMidpoint(start, end),
-    {x: 1, y: 0.6},
-    GAP_LABEL_OFFSET_PX,
-  );
+  // Above and left of wall A's start is the one area that no badge or dimension uses.
+  const labelCentre = addVectors(end, GAP_LABEL_OFFSET_PX);
   return (
     <G>
       <DashedLine start={start} end={end} variant="error" />
@@ -91,7 +89,7 @@ function ClosureGap({outline, viewport, gapMm}) {
         stroke={colors.surface}
       />
       <DrawingLabel
-        x={labelCentre.x}
+        x={Math.max(labelCentre.x, MIN_GAP_LABEL_X_PX)}
         y={labelCentre.y}
         text={strings.roomWizard.closure.gap(gapMm)}
         variant="error"
@@ -115,11 +113,16 @@ function CornerMarker({wall, viewport}) {
   );
 }
 
-function AreaLabel({outline, viewport}) {
-  const {x, y} = toScreenPoint(viewport, outline.interiorPoint);
-  const clearancePx =
-    getDistanceToBoundary(outline.interiorPoint, outline.vertices) *
-    viewport.scale;
+function AreaLabel({
+  outline: {vertices, interiorPoint, areaMm2},
+  viewport,
+  hasDiagonal,
+}) {
+  const centre = hasDiagonal
+    ? getVertexMean(vertices.slice(0, 3))
+    : interiorPoint;
+  const {x, y} = toScreenPoint(viewport, centre);
+  const clearancePx = getDistanceToBoundary(centre, vertices) * viewport.scale;
   return (
     clearancePx >= MIN_AREA_CLEARANCE_PX && (
       <Text
@@ -129,7 +132,7 @@ function AreaLabel({outline, viewport}) {
         fontFamily={fonts.semiBold}
         fontSize={clearancePx > 2 * MIN_AREA_CLEARANCE_PX ? 22 : 15}
         fill={colors.text}>
-        {strings.roomWizard.area(outline.areaMm2)}
+        {strings.roomWizard.area(areaMm2)}
       </Text>
     )
   );
@@ -150,6 +153,7 @@ export function RoomSketch({evaluation, viewport, width, height, highlight}) {
     conflictWallIds,
     unmeasuredWallIds: getUnmeasuredWallIds(evaluation),
   });
+  const hasDiagonal = evaluation.layoutId === 'outOfSquare';
   const shellProps = {
     outline,
     openings,
@@ -167,7 +171,7 @@ export function RoomSketch({evaluation, viewport, width, height, highlight}) {
           .filter(entry => entry.conflict)
           .map(entry => entry.opening.id)}
       />
-      {evaluation.layoutId === 'outOfSquare' && (
+      {hasDiagonal && (
         <Diagonal
           evaluation={evaluation}
           viewport={viewport}
@@ -175,7 +179,11 @@ export function RoomSketch({evaluation, viewport, width, height, highlight}) {
         />
       )}
       {closure.status === 'closed' && (
-        <AreaLabel outline={outline} viewport={viewport} />
+        <AreaLabel
+          hasDiagonal={hasDiagonal}
+          outline={outline}
+          viewport={viewport}
+        />
       )}
       <WallBadges {...shellProps} />
       <DimensionLines dimensions={dimensions} />

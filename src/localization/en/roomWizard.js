@@ -10,7 +10,9 @@ export default {
   stepPosition: (number, count, name) => `Step ${number} of ${count} · ${name}`,
   readOnly: 'This project is read-only, so the room can’t be changed.',
   noRoomTitle: 'This room hasn’t been measured',
-  unsavedChanges: 'These changes aren’t in the plan yet.',
+  unsavedChanges:
+    'These are your changes from last time. They aren’t in the plan yet.',
+  editKept: 'The plan hasn’t changed. Open Room to finish your changes.',
   discardChanges: 'Go back to the saved room',
 
   shapeTitle: 'What shape is the room?',
