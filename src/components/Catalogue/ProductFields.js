@@ -35,6 +35,16 @@ export function ProductFields({
   return (
     <>
       <FormTextField {...getTextFieldProps('name')} />
+      {!isGeneric && (
+        <ShapeFields
+          draft={draft}
+          isNew={isNew}
+          isInUse={isInUse}
+          disabled={disabled}
+        />
+      )}
+      <SizeFields isTile={isTile} disabled={disabled} />
+      <Divider />
       <PriceFields draft={draft} disabled={disabled} />
       <Divider />
       <FormTextField
@@ -51,16 +61,6 @@ export function ProductFields({
           onSelect={name => setValue('supplier', name, {shouldDirty: true})}
         />
       )}
-      <Divider />
-      {!isGeneric && (
-        <ShapeFields
-          draft={draft}
-          isNew={isNew}
-          isInUse={isInUse}
-          disabled={disabled}
-        />
-      )}
-      <SizeFields isTile={isTile} disabled={disabled} />
       <Divider />
       {!disabled && <PhotoField isTile={isTile} hasPhoto={hasPhoto} />}
       {!hasPhoto && <ColourFields draft={draft} disabled={disabled} />}

@@ -10,6 +10,8 @@ import {Button} from 'common/Button/Button';
 import {IconButton} from 'common/IconButton/IconButton';
 import {Panel} from 'common/Panel/Panel';
 import {isGenericProduct} from 'domain/catalogue/productEdits';
+import {getSalesUnit} from 'domain/pricing/salesUnit';
+import {useFormatMoney} from 'hooks/useFormatMoney';
 import strings from 'localization/en';
 import {selectProductEditConflicts} from 'store/catalogue/selectors';
 import {
@@ -17,6 +19,7 @@ import {
   selectProjectsUsingProduct,
 } from 'store/records/selectors';
 import {selectIsReadOnly, selectUserId} from 'store/session/selectors';
+import {ProductPicture} from '../ProductCard/ProductPicture';
 import {DeleteProductDialog} from './DeleteProductDialog';
 import {ProductFields} from './ProductFields';
 import {
@@ -25,12 +28,18 @@ import {
   createProductSchema,
   getFormValues,
 } from './productForm';
-import {ProductPreview} from './ProductPreview';
 import {SizeConflictDialog} from './SizeConflictDialog';
 import {styles} from './styles';
 import {useSaveProduct} from './useSaveProduct';
 
 const labels = strings.catalogue.form;
+
+function describeDraft(draft, formatPrice) {
+  const {formatFullSize, formatPriceUnit} = strings.catalogue;
+  const {unit, unitPrice} = getSalesUnit(draft);
+  const unitText = unitPrice === null ? '' : formatPriceUnit(unit);
+  return `${formatFullSize(draft)}\n${formatPrice(unitPrice)}${unitText}`;
+}
 
 function ProductActions({
   product,
@@ -74,7 +83,8 @@ function ProductActions({
 }
 
 /**
- * The form for one product; key it by the product's id. `onDone` follows a save
+ * The form for one product, under a heading that previews it; key it by the
+ * product's id. `onDone` follows a save
  * (with the product) or a deletion, and `onClose` asks to leave without either.
  */
 export function ProductPanel({
@@ -89,9 +99,10 @@ export function ProductPanel({
   const products = useSelector(selectProducts);
   const isReadOnly = useSelector(selectIsReadOnly);
   const userId = useSelector(selectUserId);
-  const projectCount = useSelector(
-    state => selectProjectsUsingProduct(state, product.id).length,
+  const isInUse = useSelector(
+    state => selectProjectsUsingProduct(state, product.id).length > 0,
   );
+  const formatPrice = useFormatMoney();
   const saveProduct = useSaveProduct();
   const [isDeleting, setIsDeleting] = useState(false);
   const [pendingSave, setPendingSave] = useState(null);
@@ -127,16 +138,18 @@ export function ProductPanel({
     }
   });
 
-  const subtitle = [
-    isGeneric && labels.generic,
-    projectCount > 0 && labels.usedIn(projectCount),
-  ];
-
   return (
     <Panel
       isFooterPinned
-      title={isNew ? labels.newTitle : labels.editTitle}
-      subtitle={subtitle.filter(Boolean).join(' · ')}
+      leading={
+        <ProductPicture
+          product={draft}
+          photoUri={values.photoUri}
+          style={styles.previewPicture}
+        />
+      }
+      title={draft.name || labels.newTitle}
+      subtitle={describeDraft(draft, formatPrice)}
       onClose={onClose}
       footer={
         !isReadOnly && (
@@ -151,14 +164,13 @@ export function ProductPanel({
           />
         )
       }>
-      <ProductPreview product={draft} photoUri={values.photoUri} />
       <FormProvider {...form}>
         <ProductFields
           draft={draft}
           hasPhoto={Boolean(values.photoUri ?? values.textureUrl)}
           isNew={isNew}
           isGeneric={isGeneric}
-          isInUse={projectCount > 0}
+          isInUse={isInUse}
           disabled={isReadOnly}
         />
       </FormProvider>

@@ -26,7 +26,7 @@ export function SizeConflictDialog({
       onConfirm={onConfirm}
       onCancel={onCancel}>
       {affectedProjects.map(({project, design, conflicts}) => (
-        <View key={project.id} style={styles.preview}>
+        <View key={project.id} style={styles.affectedProject}>
           <PlanDrawing isThumbnail design={design} {...PLAN_SIZE} />
           <View style={styles.fill}>
             <Text variant="label" weight="medium" numberOfLines={2}>

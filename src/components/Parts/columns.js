@@ -1,4 +1,5 @@
 import strings from 'localization/en';
+import {spacing} from 'theme';
 
 function defineColumn(field, options) {
   return {field, title: strings.parts.columns[field], ...options};
@@ -9,14 +10,15 @@ export const COLUMNS = {
   code: defineColumn('code', {width: 84}),
   description: defineColumn('description'),
   quantity: defineColumn('quantity', {width: 80, isNumeric: true}),
-  unit: defineColumn('unit', {width: 60}),
+  unit: defineColumn('unit', {width: 64, marginLeft: spacing.lg}),
   unitPrice: defineColumn('unitPrice', {width: 92, isNumeric: true}),
   lineTotal: defineColumn('lineTotal', {width: 100, isNumeric: true}),
 };
 
-export function getCellStyle({width, isNumeric}) {
+export function getCellStyle({width, marginLeft, isNumeric}) {
   return {
     ...(width ? {width} : {flex: 1}),
+    marginLeft,
     justifyContent: isNumeric ? 'flex-end' : 'flex-start',
   };
 }

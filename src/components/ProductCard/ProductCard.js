@@ -11,8 +11,8 @@ import {styles} from './styles';
 export const COMPACT_CARD_SIZE = {width: 148, height: 124};
 
 /**
- * A product's picture, name, size and price. A regular card takes its size from
- * `style`. Without `onPress` it handles no touches, so it can be dragged.
+ * A product's picture, name, size and price. A regular card takes its width
+ * from `style`. Without `onPress` it handles no touches, so it can be dragged.
  */
 export const ProductCard = memo(function ProductCardView({
   product,
@@ -57,12 +57,15 @@ export const ProductCard = memo(function ProductCardView({
         isDisabled && styles.disabledCard,
         style,
       ]}>
-      <ProductPicture product={product} style={styles.cardPicture} />
+      <ProductPicture
+        product={product}
+        style={isCompact ? styles.compactPicture : styles.cardPicture}
+      />
       <View style={isCompact ? styles.compactDetails : styles.details}>
         <Text
           variant={isCompact ? 'caption' : 'label'}
           weight="medium"
-          numberOfLines={1}>
+          numberOfLines={isCompact ? 1 : 2}>
           {product.name}
         </Text>
         {!isCompact && (

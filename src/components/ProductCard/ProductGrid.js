@@ -3,11 +3,10 @@ import {FlatList, useWindowDimensions} from 'react-native';
 import {MeasuredView} from 'common/MeasuredView/MeasuredView';
 import {MAX_FONT_SCALE, spacing} from 'theme';
 import {ProductCard} from './ProductCard';
-import {styles} from './styles';
+import {PICTURE_ASPECT_RATIO, styles} from './styles';
 
 const MIN_CARD_WIDTH = 160;
-const PICTURE_ASPECT_RATIO = 1.5;
-const DETAILS_HEIGHT = 80;
+const DETAILS_HEIGHT = 100;
 const CARD_GAP = spacing.md;
 
 function VirtualizedGrid({

@@ -1,6 +1,8 @@
 import {StyleSheet} from 'react-native';
 import {colors, opacities, radii, spacing} from 'theme';
 
+export const PICTURE_ASPECT_RATIO = 1.6;
+
 export const styles = StyleSheet.create({
   card: {
     borderRadius: radii.medium,
@@ -11,13 +13,23 @@ export const styles = StyleSheet.create({
   },
   selectedCard: {borderWidth: 2, borderColor: colors.selection},
   disabledCard: {opacity: opacities.disabled},
-  cardPicture: {flex: 1},
-  details: {paddingHorizontal: spacing.md, paddingVertical: spacing.sm},
+  cardPicture: {width: '100%', aspectRatio: PICTURE_ASPECT_RATIO},
+  compactPicture: {flex: 1},
+  details: {
+    flexGrow: 1,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+  },
   compactDetails: {
     paddingHorizontal: spacing.sm + 2,
     paddingVertical: spacing.xs + 2,
   },
-  priceRow: {flexDirection: 'row', alignItems: 'center', gap: spacing.xs},
+  priceRow: {
+    marginTop: 'auto',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+  },
   size: {flex: 1},
   picture: {
     backgroundColor: colors.backgroundStrong,

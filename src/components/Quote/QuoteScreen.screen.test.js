@@ -216,6 +216,15 @@ describe('status', () => {
     expect(getTotal('£1,440.00')).toBeOnTheScreen();
   });
 
+  test('a line quoted without a price can take the price that the catalogue has since gained', async () => {
+    const context = await renderQuote(buildBasinDesign({unitPrice: null}));
+    await pressButton('Mark as quoted');
+    changeBasinPrice(context, 500);
+    await pressButton('Set price');
+    await pressButton('Save price');
+    expect(getTotal('£1,200.00')).toBeOnTheScreen();
+  });
+
   test('editing the discount returns a finalised quote to draft', async () => {
     const {getQuote} = await renderQuote();
     await pressButton(FINALISE);

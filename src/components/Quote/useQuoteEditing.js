@@ -60,10 +60,13 @@ export function useQuoteEditing(projectId) {
     });
   }
 
-  /** Goes through applyDesignEdit, so that an issued quote returns to draft and takes the price. */
+  /** Also returns an issued quote to draft, even when the catalogue has this price already. */
   function saveProductPrice(product, unitPrice, mergeKey) {
     return applyChanges(
-      [putRecord('product', {...product, unitPrice})],
+      [
+        putRecord('product', {...product, unitPrice}),
+        putRecord('quote', buildDraftQuote(getQuote())),
+      ],
       mergeKey,
     );
   }

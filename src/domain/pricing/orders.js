@@ -7,7 +7,7 @@ function buildOrderLines(product, variants, labels) {
   return mergeVariants(variants).map(({finish, specialSize, quantity}) => ({
     productId: product.id,
     code: product.code,
-    description: product.name,
+    description: labels.formatName(product),
     finish: finish && labels.formatFinish(finish),
     specialSize: specialSize && labels.formatSize(specialSize),
     quantity,

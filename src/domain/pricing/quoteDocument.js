@@ -8,6 +8,7 @@ const MAX_DESCRIPTION_LENGTH = 400;
 
 /**
  * @typedef {object} QuoteLabels Localised text that a snapshot stores.
+ * @property {(product: object) => string} formatName
  * @property {(finishId: string) => string} formatFinish
  * @property {(size: {widthMm, depthMm, heightMm}) => string} formatSize
  * @property {(name: string, variants: object[]) => string} describePart
@@ -20,7 +21,7 @@ function buildDesignLine(partLine, labels) {
     productId: product.id,
     code: product.code,
     description: labels
-      .describePart(product.name, variants)
+      .describePart(labels.formatName(product), variants)
       .slice(0, MAX_DESCRIPTION_LENGTH),
     quantity,
     unit,

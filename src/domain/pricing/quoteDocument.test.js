@@ -60,6 +60,19 @@ describe('customer lines', () => {
     );
   });
 
+  test.each([
+    ['Limestone', 'Limestone 600 × 600'],
+    ['Limestone 60x60', 'Limestone 60x60'],
+  ])('the tile %j is described as %j', (name, expectedDescription) => {
+    const design = buildPricedDesign(
+      {tiles: [{shapeId: 'tileLimestone', walls: null}]},
+      {tileLimestone: {name}},
+    );
+    expect(buildDocument(design).lines[0].description).toBe(
+      expectedDescription,
+    );
+  });
+
   test('a catalogue line takes the current price of its product', () => {
     const design = buildPricedDesign({}, {robeHook: {unitPrice: 15}});
     const lineItem = {...buildLineItemFor(design, 'robeHook'), unitPrice: 12};

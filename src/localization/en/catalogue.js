@@ -43,9 +43,6 @@ export default {
 
   form: {
     newTitle: 'New product',
-    editTitle: 'Edit product',
-    usedIn: count => `Used in ${formatCount(count, 'project')}`,
-    generic: 'Generic shape',
     name: 'Name',
     code: 'Code',
     supplier: 'Supplier',
@@ -90,7 +87,6 @@ export default {
     takePhoto: 'Camera',
     choosePhoto: 'Library',
     removePhoto: 'Remove photo',
-    preview: 'Preview',
     save: 'Save product',
     saved: name => `${name} saved`,
     copyName: name => `${name} (copy)`,

@@ -25,6 +25,12 @@ function describeVariant({finish, specialSize}) {
     .join(', ');
 }
 
+/** A tile's name is followed by its size, unless the name has it already. */
+function formatName({name, category, widthMm, heightMm}) {
+  const needsSize = category === 'tile' && !/\d\s*[x×]\s*\d/i.test(name);
+  return needsSize ? `${name} ${widthMm} × ${heightMm}` : name;
+}
+
 function describePart(name, variants) {
   if (variants.length === 1) {
     return [name, describeVariant(variants[0])].filter(Boolean).join(', ');
@@ -36,6 +42,7 @@ function describePart(name, variants) {
 }
 
 export default {
+  formatName,
   formatFinish,
   formatSize,
   formatUnit,

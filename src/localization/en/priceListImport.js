@@ -68,9 +68,7 @@ export default {
     ignore: 'Don’t import',
     unnamed: number => `Column ${number}`,
     missing: fields =>
-      `Choose the ${fields.length === 1 ? 'column that holds' : 'columns that hold'} the ${fields
-        .map(field => FIELDS[field].toLowerCase())
-        .join(' and the ')}.`,
+      `Choose a column for: ${fields.map(field => FIELDS[field]).join(', ')}.`,
   },
 
   options: {
@@ -174,7 +172,8 @@ export default {
     },
   },
 
-  importProducts: count => `Import ${formatCount(count, 'product')}`,
+  importProducts: count =>
+    count === 0 ? 'Import' : `Import ${formatCount(count, 'product')}`,
   blockers: {
     questions: 'Answer the question above first.',
     columns: 'Choose the missing columns first.',
