@@ -1,6 +1,9 @@
+import Lock from 'lucide-react-native/icons/lock';
+import {useState} from 'react';
 import {View} from 'react-native';
 import {useSelector} from 'react-redux';
 import {FormScrollView} from 'common/FormScrollView/FormScrollView';
+import {Notice} from 'common/Notice/Notice';
 import {Screen} from 'common/Screen/Screen';
 import {ScreenHeader} from 'common/Screen/ScreenHeader';
 import {useLayout} from 'hooks/useLayout';
@@ -18,12 +21,21 @@ import {SyncCard} from './SyncCard';
 
 function SettingsCards({isGated}) {
   const {isPhone, hasSidePanel} = useLayout();
-  const hasRejections = useSelector(state => selectRejectedCount(state) > 0);
+  const rejectedCount = useSelector(selectRejectedCount);
+  // Fixed at mount, so that the cards never move under the user's finger.
+  const [needsAttention] = useState(isGated || rejectedCount > 0);
 
   const businessColumn = (
     <View
       key="business"
       style={[styles.column, hasSidePanel && styles.mainColumn]}>
+      {isGated && (
+        <Notice
+          tone="neutral"
+          icon={Lock}
+          message={strings.settings.lockedNotice}
+        />
+      )}
       <CompanyCard />
       <QuoteDefaultsCard />
     </View>
@@ -39,7 +51,7 @@ function SettingsCards({isGated}) {
     </View>
   );
   // In a single column, whatever sent the user here comes first.
-  const isAccountFirst = !hasSidePanel && (isGated || hasRejections);
+  const isAccountFirst = !hasSidePanel && needsAttention;
 
   return (
     <FormScrollView

@@ -5,6 +5,7 @@ import {Button} from 'common/Button/Button';
 import {Text} from 'common/Text/Text';
 import strings from 'localization/en';
 import {selectAccess, selectSubscription} from 'store/subscription/selectors';
+import {selectIsOnline} from 'store/sync/selectors';
 import {requestSync} from 'store/sync/slice';
 import {PurchaseButtons} from '../SubscriptionGate/PurchaseButtons';
 import {
@@ -47,6 +48,7 @@ export function SubscriptionCard() {
   const dispatch = useDispatch();
   const access = useSelector(selectAccess);
   const {cached, checkResult, isChecking} = useSelector(selectSubscription);
+  const isOnline = useSelector(selectIsOnline);
   const hasCheckFailed = checkResult === 'failed';
   return (
     <SettingsCard
@@ -62,7 +64,7 @@ export function SubscriptionCard() {
           </Text>
         )}
       </View>
-      {hasCheckFailed && (
+      {hasCheckFailed && isOnline && (
         <Button
           variant="secondary"
           label={texts.checkNow}

@@ -26,25 +26,16 @@ import {describeInactiveSubscription} from './subscriptionTexts';
 
 const texts = strings.account.gate;
 
-function SubscriptionOffer({hasSubscribedBefore}) {
-  const hasProjects = useSelector(
-    state => selectProjectSummaries(state).length > 0,
-  );
+function BenefitList() {
   return (
-    <>
-      <View style={styles.benefits}>
-        {texts.benefits.map(benefit => (
-          <View key={benefit} style={styles.benefit}>
-            <Check size={sizes.icon} color={colors.primary} />
-            <Text style={styles.fill}>{benefit}</Text>
-          </View>
-        ))}
-      </View>
-      {(hasSubscribedBefore || hasProjects) && (
-        <Notice tone="success" message={texts.projectsKept} />
-      )}
-      <PurchaseButtons />
-    </>
+    <View style={styles.benefits}>
+      {texts.benefits.map(benefit => (
+        <View key={benefit} style={styles.benefit}>
+          <Check size={sizes.icon} color={colors.primary} />
+          <Text style={styles.fill}>{benefit}</Text>
+        </View>
+      ))}
+    </View>
   );
 }
 
@@ -52,6 +43,9 @@ function SubscriptionOffer({hasSubscribedBefore}) {
 function useGateContent(email) {
   const dispatch = useDispatch();
   const isTokenExpired = useSelector(selectIsTokenExpired);
+  const hasProjects = useSelector(
+    state => selectProjectSummaries(state).length > 0,
+  );
   const {cached, checkResult, isChecking} = useSelector(selectSubscription);
 
   if (isTokenExpired) {
@@ -66,7 +60,14 @@ function useGateContent(email) {
     return {
       ...describeInactiveSubscription(cached),
       body: (
-        <SubscriptionOffer hasSubscribedBefore={cached.expiresAt !== null} />
+        <>
+          {cached.expiresAt || hasProjects ? (
+            <Notice tone="success" message={texts.projectsKept} />
+          ) : (
+            <BenefitList />
+          )}
+          <PurchaseButtons />
+        </>
       ),
     };
   }

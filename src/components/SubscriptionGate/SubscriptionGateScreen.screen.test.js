@@ -41,7 +41,7 @@ function pressButton(name) {
 test('an ended subscription shows its date and says that projects are kept', async () => {
   await renderGate();
 
-  expect(await screen.findByText(/It ended on 2 March 2026/)).toBeOnTheScreen();
+  expect(await screen.findByText(/ended on 2 March 2026/)).toBeOnTheScreen();
   expect(screen.getByText(/Your projects are kept/)).toBeOnTheScreen();
 });
 

@@ -16,7 +16,7 @@ import {selectHasSaveFailed} from 'store/persistence/selectors';
 import {retrySave} from 'store/persistence/slice';
 import {selectIsTokenExpired, selectUser} from 'store/session/selectors';
 import {selectAccess, selectSubscription} from 'store/subscription/selectors';
-import {selectRejectedCount} from 'store/sync/selectors';
+import {selectIsOnline, selectRejectedCount} from 'store/sync/selectors';
 import {requestSync} from 'store/sync/slice';
 import {PasswordRenewalForm} from '../SignIn/PasswordRenewalForm';
 import {describeGracePeriod} from '../SubscriptionGate/subscriptionTexts';
@@ -66,6 +66,7 @@ function SubscriptionBanner() {
   const dispatch = useDispatch();
   const access = useSelector(selectAccess);
   const {checkResult} = useSelector(selectSubscription);
+  const isOnline = useSelector(selectIsOnline);
   const isReadOnly = access.level === 'readOnly';
   const isAwaitingFirstCheck = checkResult === 'none';
 
@@ -80,7 +81,7 @@ function SubscriptionBanner() {
       tone="warning"
       icon={isReadOnly ? Lock : Clock}
       message={isReadOnly ? texts.readOnly : describeGracePeriod(access)}
-      actionLabel={texts.checkNow}
+      actionLabel={isOnline ? texts.checkNow : null}
       onAction={() => dispatch(requestSync())}
     />
   );
@@ -107,11 +108,12 @@ function RejectionBanner({rejectedCount}) {
 export function AccountBanner() {
   const hasSaveFailed = useSelector(selectHasSaveFailed);
   const isTokenExpired = useSelector(selectIsTokenExpired);
+  const isOnline = useSelector(selectIsOnline);
   const rejectedCount = useSelector(selectRejectedCount);
   return (
     <>
       {hasSaveFailed && <SaveFailureBanner />}
-      {isTokenExpired && <ExpiredTokenBanner />}
+      {isTokenExpired && isOnline && <ExpiredTokenBanner />}
       <SubscriptionBanner />
       {rejectedCount > 0 && <RejectionBanner rejectedCount={rejectedCount} />}
     </>

@@ -39,7 +39,7 @@ export function SyncIndicator({isCompact = false}) {
 
   return (
     <View style={[styles.indicator, isCompact && styles.shortIndicator]}>
-      <Icon size={16} color={colors[color]} />
+      <Icon size={16} color={colors[color]} style={styles.icon} />
       <Text
         variant={isCompact ? 'caption' : 'label'}
         color={color}

@@ -10,6 +10,7 @@ export const styles = StyleSheet.create({
   },
   // Wide enough for "Saving…", so that the header does not shift with each edit.
   shortIndicator: {minWidth: 84, marginHorizontal: spacing.sm},
+  icon: {flexShrink: 0},
   indicatorText: {flexShrink: 1},
   banner: {
     minHeight: sizes.touchTarget,

@@ -72,8 +72,7 @@ export default {
   },
 
   renewal: {
-    banner:
-      'Enter your password to carry on syncing. Your work is safe on this device.',
+    banner: 'Syncing is paused. Your work is safe on this device.',
     action: 'Enter password',
     title: 'Enter your password',
     message: email =>
@@ -88,8 +87,8 @@ export default {
     unknownTitle: 'We couldn’t check your subscription',
     unknownMessage:
       'Connect to the internet once. After that, Plumbline works for three days without a signal.',
-    expiredTitle: 'Your subscription has ended',
-    expiredMessage: date => `It ended on ${date}. Renew to carry on designing.`,
+    expiredTitle: 'Renew to carry on',
+    expiredMessage: date => `Your subscription ended on ${date}.`,
     inactiveTitle: 'Subscribe to start designing',
     inactiveMessage: 'This account has no active subscription.',
     benefits: [

@@ -1,5 +1,6 @@
 export default {
   title: 'Settings',
+  lockedNotice: 'You can change these once your subscription is active.',
   company: {
     title: 'Your company',
     description: 'Printed at the top of your quotes and orders.',
@@ -13,7 +14,7 @@ export default {
     taxRate: 'Default tax rate',
     waste: 'Default tile waste',
     currency: 'Currency',
-    currencyHint: 'Changing the currency doesn’t convert your prices.',
+    currencyHint: 'Prices aren’t converted.',
     units: 'Units',
     validity: 'Quotes are valid for',
     days: 'days',
@@ -42,7 +43,7 @@ export default {
   rangefinder: {
     title: 'Laser rangefinder',
     pair: 'Pair a rangefinder',
-    pairHint: 'Send measurements straight into the room',
+    pairHint: 'Measure without typing',
     connected: 'Connected',
     paired: 'Paired. Connects when you measure.',
   },
