@@ -91,3 +91,16 @@ test('rangefinder problems', async ({app, account, saveScreenshot}) => {
   );
   await saveScreenshot('pairing-reconnecting');
 });
+
+test('room edit', async ({app, account, saveScreenshot}) => {
+  await account.seedProject('family');
+  await app.signIn(account);
+  await app.openProject();
+  await app.openView('Room');
+  await app.fill('Wall A', 1400);
+  await saveScreenshot('wizard-edit');
+  await app.tap('Next');
+  await saveScreenshot('wizard-edit-review');
+  await app.tap('Save room');
+  await saveScreenshot('wizard-edit-saved');
+});

@@ -23,7 +23,7 @@ import {styles} from './styles';
 const text = strings.elevations;
 
 const KEY_PLAN_SIZE = {width: 300, height: 200};
-const PHONE_KEY_PLAN_SIZE = {width: 300, height: 170};
+const PHONE_KEY_PLAN_SIZE = {width: 190, height: 170};
 
 export function ElevationsScreen({route}) {
   const {projectId} = route.params;
@@ -49,27 +49,25 @@ export function ElevationsScreen({route}) {
     setSelectedItemId(null);
   }
 
-  const footer = (
-    <FieldRow>
-      {[
-        ['wall', text.shareWall],
-        ['plan', text.sharePlan],
-      ].map(([sheet, label]) => (
-        <Button
-          key={sheet}
-          variant="secondary"
-          icon={Share}
-          label={label}
-          isLoading={sharedSheet === sheet}
-          disabled={sharedSheet !== null}
-          onPress={() => setSharedSheet(sheet)}
-        />
-      ))}
-    </FieldRow>
-  );
+  const shareButtons = [
+    ['wall', text.shareWall],
+    ['plan', text.sharePlan],
+  ].map(([sheet, label]) => (
+    <Button
+      key={sheet}
+      variant="secondary"
+      icon={Share}
+      label={label}
+      isLoading={sharedSheet === sheet}
+      disabled={sharedSheet !== null}
+      onPress={() => setSharedSheet(sheet)}
+    />
+  ));
 
   const panel = (
-    <Panel footer={footer} isFooterPinned={isPanelWide}>
+    <Panel
+      footer={!isPhone && <FieldRow>{shareButtons}</FieldRow>}
+      isFooterPinned>
       <View style={[styles.details, isPanelWide && styles.wideDetails]}>
         <View style={styles.keyPlan}>
           <KeyPlan
@@ -78,6 +76,7 @@ export function ElevationsScreen({route}) {
             onSelectWall={showWall}
             {...(isPhone ? PHONE_KEY_PLAN_SIZE : KEY_PLAN_SIZE)}
           />
+          {isPhone && <View style={styles.shareButtons}>{shareButtons}</View>}
         </View>
         <View style={isPanelWide && styles.fill}>
           <SettingOutTable

@@ -24,6 +24,8 @@ const ACTIVATION_DISTANCE_PX = 12;
 const SWIPE_DISTANCE_PX = 60;
 const SWIPE_VELOCITY_PX_PER_S = 600;
 const ENTRY_DISTANCE_PX = 120;
+// An expanded bottom sheet leaves less than this, in which the dimensions would overlap.
+const MIN_DRAWING_HEIGHT_PX = 180;
 
 /** One wall's drawing. onTurn receives 1 for the next wall to the right, or -1. */
 export function WallSheet({design, elevation, selectedItemId, onTurn}) {
@@ -95,14 +97,16 @@ export function WallSheet({design, elevation, selectedItemId, onTurn}) {
           style={styles.fill}>
           <Animated.View style={[styles.fill, animatedStyle]}>
             <MeasuredView>
-              {size => (
-                <ElevationDrawing
-                  design={design}
-                  elevation={elevation}
-                  selectedItemId={selectedItemId}
-                  {...size}
-                />
-              )}
+              {size =>
+                size.height >= MIN_DRAWING_HEIGHT_PX && (
+                  <ElevationDrawing
+                    design={design}
+                    elevation={elevation}
+                    selectedItemId={selectedItemId}
+                    {...size}
+                  />
+                )
+              }
             </MeasuredView>
           </Animated.View>
         </View>

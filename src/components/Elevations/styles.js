@@ -26,8 +26,18 @@ export const styles = StyleSheet.create({
   phoneSheetHeader: {paddingTop: spacing.sm, paddingBottom: 0},
 
   details: {gap: spacing.sm},
-  wideDetails: {flexDirection: 'row', gap: spacing.xxl},
-  keyPlan: {alignItems: 'center'},
+  wideDetails: {
+    alignItems: 'flex-start',
+    flexDirection: 'row',
+    gap: spacing.xxl,
+  },
+  keyPlan: {
+    flexDirection: 'row',
+    justifyContent: 'center',
+    alignItems: 'center',
+    gap: spacing.sm,
+  },
+  shareButtons: {flexShrink: 1, gap: spacing.sm},
 
   table: {gap: spacing.md},
   columnHeadings: {paddingBottom: spacing.xs},

@@ -27,19 +27,22 @@ export function MeasureStep({
   draft,
   evaluation,
   notice,
+  initialOpeningId,
   onChangeDraft,
   onBack,
   onNext,
 }) {
   const isFocused = useIsFocused();
   const isConnected = useSelector(selectIsRangefinderConnected);
-  const [initialFieldId] = useState(
-    () => evaluation.fields.find(field => field.error)?.id ?? null,
+  const [initialFieldId] = useState(() =>
+    initialOpeningId
+      ? getFieldId('offset', initialOpeningId)
+      : (evaluation.fields.find(field => field.error)?.id ?? null),
   );
   const [autoFocusFieldId, setAutoFocusFieldId] = useState(
     isConnected ? null : initialFieldId,
   );
-  const [selectedOpeningId, setSelectedOpeningId] = useState(null);
+  const [selectedOpeningId, setSelectedOpeningId] = useState(initialOpeningId);
   const entry = evaluation.openingEntries.find(
     ({opening}) => opening.id === selectedOpeningId,
   );

@@ -70,6 +70,7 @@ export function ReviewStep({
   design,
   evaluation,
   finishLabel,
+  onAddDoor,
   onBack,
   onFinish,
 }) {
@@ -106,7 +107,14 @@ export function ReviewStep({
             message={`${getOpeningTitle(entry.opening, outline)}. ${getOpeningProblem(entry)}`}
           />
         ))}
-      {!hasDoor && onBack && <Notice tone="info" message={text.noDoor} />}
+      {!hasDoor && onBack && (
+        <Notice
+          tone="info"
+          message={text.noDoor}
+          actionLabel={text.addOpening.door}
+          onAction={onAddDoor}
+        />
+      )}
       <View style={styles.section}>
         <SummaryRow label={text.floorArea} value={text.area(outline.areaMm2)} />
         <SummaryRow

@@ -7,7 +7,8 @@ import {EmptyState} from 'common/EmptyState/EmptyState';
 import {DiscardChangesDialog} from 'common/Modal/DiscardChangesDialog';
 import {Notice} from 'common/Notice/Notice';
 import {Screen} from 'common/Screen/Screen';
-import {changeLayout, createDraft} from 'domain/room/draft';
+import {changeLayout, createDraft, putOpeningDraft} from 'domain/room/draft';
+import {createOpeningDraft} from 'domain/room/draftOpenings';
 import {buildRoomChanges} from 'domain/room/roomEdit';
 import {useBackButton} from 'hooks/useBackButton';
 import {useRangefinderConnection} from 'hooks/useRangefinder';
@@ -74,6 +75,7 @@ export function RoomWizardScreen({navigation, route}) {
   const {design, draft, evaluation, hasStoredDraft, setDraft} =
     useRoomDraft(projectId);
   const [step, setStep] = useState(draft ? 'measure' : 'shape');
+  const [initialOpeningId, setInitialOpeningId] = useState(null);
   const hasUnsavedEdit = Boolean(design) && hasStoredDraft;
   const [isRestoredEdit, setIsRestoredEdit] = useState(hasUnsavedEdit);
   useRangefinderConnection();
@@ -84,9 +86,16 @@ export function RoomWizardScreen({navigation, route}) {
     setIsRestoredEdit(false);
   }
 
-  function openStep(nextStep) {
+  function openStep(nextStep, openingId = null) {
     Keyboard.dismiss();
+    setInitialOpeningId(openingId);
     setStep(nextStep);
+  }
+
+  function addDoor() {
+    const door = createOpeningDraft('door', evaluation);
+    setDraft(putOpeningDraft(draft, door));
+    openStep('measure', door.id);
   }
 
   function chooseLayout(layoutId) {
@@ -137,6 +146,7 @@ export function RoomWizardScreen({navigation, route}) {
           evaluation={evaluation}
           finishLabel={design ? text.saveRoom : text.startPlanning}
           onBack={() => openStep('measure')}
+          onAddDoor={addDoor}
           onFinish={saveRoom}
         />
       );
@@ -148,6 +158,7 @@ export function RoomWizardScreen({navigation, route}) {
         notice={
           isRestoredEdit && <UnsavedChangesNotice onDiscard={discardEdit} />
         }
+        initialOpeningId={initialOpeningId}
         onChangeDraft={setDraft}
         onBack={() => openStep('shape')}
         onNext={() => openStep('review')}

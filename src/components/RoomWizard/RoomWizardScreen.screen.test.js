@@ -36,6 +36,13 @@ describe('a new room', () => {
     expect(getCurrentRoute().name).toBe(ROUTES.PLANNER);
   });
 
+  test('without a door offers to add one at review', async () => {
+    await startRoom(/^Rectangle/, [2500, 1800]);
+    await press('Next');
+    await press('Add a door');
+    expect(screen.getByRole('heading', {name: 'Door on wall C'})).toBeVisible();
+  });
+
   test('shows the limits of a wall that is too short', async () => {
     await startRoom(/^Rectangle/, [2500, 250]);
     expect(await screen.findByText('Enter 300 to 20000 mm.')).toBeVisible();

@@ -14,10 +14,21 @@ const text = strings.roomWizard;
 
 const HEIGHT_FIELD_KINDS = ['ceilingHeight', 'height', 'sill'];
 const MAX_HEIGHT_SKETCH_PX = 220;
+// An expanded bottom sheet leaves less than this, in which the labels would overlap.
+const MIN_SKETCH_HEIGHT_PX = 130;
 const WALL_TARGET_MARGIN_PX = 38;
 
+/** Leaves room for one row of dimensions around the plan. */
 function getPadding({width, height}) {
-  return Math.max(54, Math.min(width, height) * 0.14);
+  const paddingPx = Math.min(width, height) * 0.14;
+  const horizontalPx = Math.max(54, paddingPx);
+  const verticalPx = Math.max(42, paddingPx);
+  return {
+    top: verticalPx,
+    right: horizontalPx,
+    bottom: verticalPx,
+    left: horizontalPx,
+  };
 }
 
 function SketchTargets({evaluation, viewport, onPressWall, onPressOpening}) {
@@ -92,6 +103,9 @@ export function SketchView({
   return (
     <MeasuredView style={styles.sketch}>
       {size => {
+        if (size.height < MIN_SKETCH_HEIGHT_PX) {
+          return null;
+        }
         const viewport = fitRoomViewport(
           evaluation.outline,
           evaluation.openings,

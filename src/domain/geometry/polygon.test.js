@@ -61,9 +61,12 @@ test.each([
   ['through a wall', createSquare(240, 500), false],
   ['in the cut-out', createSquare(2000, 2000), false],
   ['over the inner corner', createSquare(800, 800), false],
-])('a square %s is inside an L-shape: %#', (_, square, expected) => {
-  expect(isConvexPolygonInside(square, L_SHAPE)).toBe(expected);
-});
+])(
+  'a square %s is tested for containment in an L-shape',
+  (_, square, expected) => {
+    expect(isConvexPolygonInside(square, L_SHAPE)).toBe(expected);
+  },
+);
 
 test('offsetting mitres both outer and inner corners', () => {
   const [outerCorner, , , innerCorner] = offsetPolygon(L_SHAPE, 100);

@@ -167,14 +167,11 @@ export function ElevationDrawing({
             strokeWidth={2.5}
           />
         ))}
-      {selectedEntry && (
+      {selectedEntry ? (
         <SelectedItem entry={selectedEntry} viewport={viewport} />
+      ) : (
+        <ItemMarkers schedule={schedule} viewport={viewport} />
       )}
-      <ItemMarkers
-        schedule={schedule}
-        viewport={viewport}
-        selectedItemId={selectedItemId}
-      />
     </Svg>
   );
 }

@@ -42,18 +42,10 @@ function layOutMarkers(schedule, viewport) {
 }
 
 /** The numbers that link items to the setting-out table. */
-export function ItemMarkers({schedule, viewport, selectedItemId}) {
+export function ItemMarkers({schedule, viewport}) {
   return layOutMarkers(schedule, viewport).map(({entry, centre}) => (
     <G key={entry.item.id} transform={`translate(${centre.x} ${centre.y})`}>
-      <Circle
-        r={RADIUS_PX}
-        fill={
-          entry.item.id === selectedItemId
-            ? colors.selection
-            : colors.navigation
-        }
-        stroke={colors.surface}
-      />
+      <Circle r={RADIUS_PX} fill={colors.navigation} stroke={colors.surface} />
       <Text
         y={4}
         textAnchor="middle"

@@ -4,7 +4,7 @@ import {fitElevationViewport, toElevationPoint} from './elevationViewport';
 /** The drawn thickness of the floor, ceiling and side walls. */
 export const FRAME_WIDTH_PX = 6;
 
-const LEVEL_COLUMN_WIDTH_PX = 62;
+const LEVEL_COLUMN_WIDTH_PX = 66;
 const LEVEL_SPACING_PX = LABEL_HEIGHT_PX - 5;
 const COMPACT_SIZE_PX = 520;
 
@@ -98,7 +98,7 @@ export function layOutElevation(elevation, size) {
     }));
   const rows = bottomChains.map((row, index) => ({
     ...row,
-    y: viewport.offsetY + (index + 1) * rowPx,
+    y: viewport.offsetY + FRAME_WIDTH_PX + (index + 1) * rowPx,
   }));
 
   return {

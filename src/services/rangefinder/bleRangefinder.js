@@ -103,7 +103,9 @@ export function createBleRangefinder({
     const disconnection = disconnect();
     const generation = connectionGeneration;
     await disconnection;
-    await prepareManager();
+    await prepareManager().catch(error => {
+      throw toRangefinderError(error, 'connectionFailed');
+    });
     if (generation !== connectionGeneration) {
       throw new RangefinderError('connectionFailed');
     }

@@ -50,12 +50,18 @@ const PERMANENT_ERROR_CODES = [
 
 /** Returns a channel of the actions that a scan produces; closing it stops the scan. */
 function createScanChannel(rangefinder) {
+  const lastReportsByDeviceId = new Map();
   return eventChannel(emit => {
-    rangefinder
-      .scan(({rssiDbm, ...device}) =>
-        emit(addDevice({...device, signalLevel: getSignalLevel(rssiDbm)})),
-      )
-      .catch(error => emit(failScan(error.code)));
+    // A device advertises many times a second; only a change is dispatched.
+    function reportDevice({rssiDbm, ...properties}) {
+      const device = {...properties, signalLevel: getSignalLevel(rssiDbm)};
+      const report = JSON.stringify(device);
+      if (report !== lastReportsByDeviceId.get(device.deviceId)) {
+        lastReportsByDeviceId.set(device.deviceId, report);
+        emit(addDevice(device));
+      }
+    }
+    rangefinder.scan(reportDevice).catch(error => emit(failScan(error.code)));
     return () => rangefinder.stopScan();
   }, buffers.expanding());
 }
