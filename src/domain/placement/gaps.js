@@ -6,7 +6,7 @@ import {
   movePoint,
   scaleVector,
 } from 'domain/geometry/vector';
-import {toLocalPolygon, toPlanPoint} from './frame';
+import {toLocalPoint, toLocalPolygon, toPlanPoint} from './frame';
 import {getBandSpan} from './spans';
 
 export const LEFT = {x: -1, y: 0};
@@ -39,34 +39,47 @@ function measureBand(polygons, sizeMm, bandWidthMm) {
   return {before, after};
 }
 
+function transposePoints(points) {
+  'worklet';
+  return points.map(({x, y}) => ({x: y, y: x}));
+}
+
+function getEdges(vertices) {
+  'worklet';
+  return vertices.map((vertex, index) => [
+    vertex,
+    vertices[(index + 1) % vertices.length],
+  ]);
+}
+
 /**
  * Returns how far an item can move along its own axes before it meets a wall or
  * one of `blockingItems`: {left, right, back, front}, negative where it already overlaps.
  */
-export function measureFreeTravel(
-  {frame, widthMm, depthMm},
-  outline,
-  blockingItems,
-) {
+function measureFreeTravel({frame, widthMm, depthMm}, outline, blockingItems) {
   'worklet';
   const vertices = toLocalPolygon(frame, outline.vertices);
-  const polygons = vertices.map((vertex, index) => [
-    vertex,
-    vertices[(index + 1) % vertices.length],
-  ]);
+  const rowPolygons = getEdges(vertices);
+  const columnPolygons = getEdges(transposePoints(vertices));
   for (const item of blockingItems) {
-    polygons.push(toLocalPolygon(frame, item.collisionPolygon));
+    const {x, y} = toLocalPoint(frame, item.centre);
+    const radiusMm = Math.hypot(item.widthMm, item.depthMm) / 2;
+    if (y > -radiusMm && y < depthMm + radiusMm) {
+      rowPolygons.push(toLocalPolygon(frame, item.collisionPolygon));
+    }
+    if (x > -radiusMm && x < widthMm + radiusMm) {
+      columnPolygons.push(
+        transposePoints(toLocalPolygon(frame, item.collisionPolygon)),
+      );
+    }
   }
-  const transposedPolygons = polygons.map(polygon =>
-    polygon.map(({x, y}) => ({x: y, y: x})),
-  );
-  const across = measureBand(polygons, widthMm, depthMm);
-  const along = measureBand(transposedPolygons, depthMm, widthMm);
+  const row = measureBand(rowPolygons, widthMm, depthMm);
+  const column = measureBand(columnPolygons, depthMm, widthMm);
   return {
-    left: across.before,
-    right: across.after,
-    back: along.before,
-    front: along.after,
+    left: row.before,
+    right: row.after,
+    back: column.before,
+    front: column.after,
   };
 }
 

@@ -5,6 +5,7 @@ import {getViewportTransform} from 'drawings/common/viewport';
 import {RoomFloor} from 'drawings/room/RoomFloor';
 import {RoomShell} from 'drawings/room/RoomShell';
 import {TileFill} from 'drawings/tiling/TileFill';
+import {colors} from 'theme';
 import {ItemOutline, PlanItems} from './PlanItems';
 import {WallTileBands} from './WallTileBands';
 
@@ -19,7 +20,11 @@ export function PlanLayers({design, viewport, isThumbnail = false}) {
   );
   return (
     <G>
-      <RoomFloor outline={outline} viewport={viewport} />
+      <RoomFloor
+        outline={outline}
+        viewport={viewport}
+        fill={colors.backgroundStrong}
+      />
       <G transform={transform}>
         <TileFill
           design={design}

@@ -5,7 +5,7 @@ import {getTileAppearance} from 'domain/tiling/appearance';
 import {getSurfaceAreas} from 'domain/tiling/tileAreas';
 import {formatPolylinePath} from 'drawings/common/viewport';
 
-const BAND_WIDTH_MM = 22;
+const BAND_WIDTH_MM = 30;
 
 function formatBandPath(wall, area, openings) {
   const areaSpan = {

@@ -131,6 +131,10 @@ export function useDragController(
 
     function updateDrag(point, isOverCanvas) {
       'worklet';
+      // With two fingers dragging at once, the first release ends the drag.
+      if (session.get() === null) {
+        return;
+      }
       const viewport = liveViewport.get();
       const modelPoint = toModelPoint(viewport, point);
       const isTile = session.get().context === null;
@@ -153,6 +157,9 @@ export function useDragController(
     /** `isReleased` is false when the system cancels the gesture. */
     function endDrag(isReleased) {
       'worklet';
+      if (session.get() === null) {
+        return;
+      }
       const {placement, productId} = subject.get();
       const {surfaceId} = pointer.get();
       session.set(null);

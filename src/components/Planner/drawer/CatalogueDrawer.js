@@ -36,7 +36,7 @@ function useDrawerEntries(category, query) {
   const isSearching = query.trim() !== '';
   const products = useProductSearch({
     query,
-    categories: isSearching ? undefined : [category],
+    categories: isSearching || category === 'obstacle' ? undefined : [category],
   });
   if (isSearching) {
     return [...findObstaclePresets(query), ...products];

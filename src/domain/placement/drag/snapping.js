@@ -34,7 +34,7 @@ const POSITION_STEP_MM = 10;
 const WALL_REACH_FACTOR = 3;
 /** An item sliding into a corner turns once its centre is this near the other wall. */
 const TURN_DISTANCE_MM = 80;
-const GUIDE_OVERHANG_MM = 250;
+const GUIDE_OVERHANG_MM = 120;
 /** These have no use away from a wall, so they snap to one from any distance. */
 const WALL_ONLY_CATEGORIES = {
   mirror: true,

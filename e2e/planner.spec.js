@@ -1,0 +1,153 @@
+import {OUT_OF_SQUARE} from '../dev/testing/placementSupport';
+import {
+  dragCard,
+  getFloorBox,
+  getFloorPoint,
+  getPlanItem,
+  selectPlanItem,
+  tapCard,
+} from './steps/planner';
+import {expect, test} from './support/fixtures';
+
+const ROOM = {wallLengthsMm: [2500, 1800, 2500, 1800]};
+const BATH = {shapeId: 'bathSingleEnded', wall: 0, offsetMm: 0};
+const BASIN = {shapeId: 'basinPedestal', wall: 2, offsetMm: 500};
+// Allows for the width of an item's outline.
+const STROKE_TOLERANCE_PX = 2;
+
+async function openPlanner(app, account, room) {
+  await account.seedProject(room);
+  await app.signIn(account);
+  await app.openProject();
+}
+
+test('5. Placement and panel', async ({app, account}) => {
+  await openPlanner(app, account, ROOM);
+  await dragCard(app, {
+    category: 'Bath',
+    name: 'Single-ended bath',
+    to: [0.5, 0.2],
+  });
+  await expect(app.getField('From left wall')).toHaveValue('400');
+
+  await app.fill('From left wall', 0);
+
+  await expect(app.getField('From left wall')).toHaveValue('0');
+  const floorBox = await getFloorBox(app);
+  const bathBox = await getPlanItem(app, 'bathSingleEnded').boundingBox();
+  expect(Math.abs(bathBox.x - floorBox.x)).toBeLessThan(STROKE_TOLERANCE_PX);
+});
+
+test('6. Overlap', async ({app, account}) => {
+  await openPlanner(app, account, {...ROOM, items: [BATH, BASIN]});
+  await getFloorBox(app);
+  const basin = getPlanItem(app, 'basinPedestal');
+  const expectedBox = await basin.boundingBox();
+  const redOutline = app.page
+    .getByTestId('drag-ghost')
+    .getByTestId('conflict-outline');
+
+  await app.drag(basin, getPlanItem(app, 'bathSingleEnded'), {
+    beforeRelease: () =>
+      expect(redOutline).toHaveAttribute('stroke', '#C81E36'),
+  });
+
+  await expect(
+    app.getText('The basin can’t go there: the bath is in the way.'),
+  ).toBeVisible();
+  await expect(redOutline).toBeHidden();
+  expect(await basin.boundingBox()).toEqual(expectedBox);
+  await expect(app.getButton('Undo')).toBeDisabled();
+});
+
+test('a shower room with out-of-square walls is designed by touch', async ({
+  app,
+  account,
+}) => {
+  test.slow();
+  await openPlanner(app, account, {
+    ...OUT_OF_SQUARE,
+    openings: [{type: 'door', wall: 2, offsetMm: 820, swing: 'outwards'}],
+  });
+  const addByDrag = async (category, name, to) => {
+    await dragCard(app, {category, name, to});
+    await expect(app.getField('Width')).toBeVisible();
+    await app.tap('Close');
+  };
+
+  await addByDrag('Boxing', 'Pipe box', [0.95, 0.04]);
+  await addByDrag('Shower tray', 'Square tray', [0.18, 0.2]);
+  await addByDrag('Enclosure', 'Square enclosure', [0.2, 0.25]);
+  await addByDrag('Vanity', 'Wall-hung vanity', [0.64, 0.12]);
+  await addByDrag('Basin', 'Countertop basin', [0.64, 0.14]);
+  await tapCard(app, 'Mirror', 'Round mirror');
+  await app.tap('Close');
+  await addByDrag('WC', 'Wall-hung WC', [0.88, 0.75]);
+  await addByDrag('Radiator', 'Towel radiator', [0.02, 0.78]);
+  await app.tap('Add a tap');
+
+  await expect(
+    app.getText('Everything fits, with room to use it.'),
+  ).toBeVisible();
+  await expect(app.page.getByTestId('part-row')).toHaveCount(8);
+  await expect(getPlanItem(app, 'obstacle')).toBeVisible();
+  await app.page
+    .getByTestId('part-row')
+    .filter({hasText: 'Countertop basin'})
+    .tap();
+  await expect(app.getField('Above floor')).toHaveValue('750');
+  await expect(app.getField('Along the vanity')).toHaveValue('85');
+});
+
+test('dragging a vanity takes its basin along, and one undo returns both', async ({
+  app,
+  account,
+}) => {
+  const vanity = {shapeId: 'vanityWallHung', wall: 0, offsetMm: 300};
+  const basinOnVanity = {
+    shapeId: 'basinCountertop',
+    wall: 0,
+    offsetMm: 385,
+    gapMm: 120,
+    mountingHeightMm: 750,
+    parent: 'vanityWallHung',
+  };
+  await openPlanner(app, account, {...ROOM, items: [vanity, basinOnVanity]});
+  const rightWallPoint = await getFloorPoint(app, 0.92, 0.5);
+
+  await app.drag(getPlanItem(app, 'vanityWallHung'), rightWallPoint);
+  await expect(app.getByRole('radio', '90°')).toBeChecked();
+  await selectPlanItem(app, 'basinCountertop');
+  await expect(app.getByRole('heading', 'Countertop basin')).toBeVisible();
+  await expect(app.getField('From left wall')).toHaveValue('2080');
+
+  await app.tap('Undo');
+  await expect(app.getField('From left wall')).toHaveValue('385');
+});
+
+test('a tile dragged onto a wall tiles that wall', async ({app, account}) => {
+  await openPlanner(app, account, ROOM);
+  await dragCard(app, {
+    category: 'Tiles',
+    name: 'Carrara marble',
+    to: [0.5, 0.01],
+  });
+  await expect(app.getText('Wall A tiled in Carrara marble.')).toBeVisible();
+  await expect(app.page.getByTestId('part-row')).toContainText(
+    'Carrara marble',
+  );
+});
+
+test('a pinch zooms the plan, and Fit the room restores it', async ({
+  app,
+  account,
+}) => {
+  await openPlanner(app, account, {...ROOM, items: [BATH]});
+  const fittedBox = await getFloorBox(app);
+  await app.pinch(await getFloorPoint(app, 0.5, 0.7), 2);
+  expect((await getFloorBox(app)).width).toBeGreaterThan(fittedBox.width * 1.4);
+  await app.tap('Fit the room');
+  await expect
+    .poll(async () => (await getFloorBox(app)).width)
+    .toBeCloseTo(fittedBox.width, 0);
+});
