@@ -80,7 +80,7 @@ export function ViewControls({
           />
         )}
       </View>
-      {isStacked && viewpointChips}
+      {isStacked && !isPanelOpen && viewpointChips}
       <View style={styles.bottomRow}>
         {!isStacked && viewpointChips}
         <View style={[styles.actions, isStacked && styles.fill]}>

@@ -13,8 +13,8 @@ export default {
   plan: wallLabel => `Plan, looking towards wall ${wallLabel}`,
   planHint: 'Tap a spot on the floor to stand there',
   hints: {
-    orbit: 'Drag to turn the room. Pinch to zoom.',
-    walk: 'Drag up to walk and sideways to turn. Use two fingers to look up or down.',
+    orbit: 'Drag to turn, pinch to zoom.',
+    walk: 'Drag up to walk, sideways to turn. Two fingers look up and down.',
   },
   appearance: 'Light and paint',
   lighting: 'Lighting',

@@ -23,7 +23,7 @@ const OCCLUDER_HEIGHT_MM = 1000;
 const TRANSMISSION_BY_CATEGORY = {obstacle: 0, furniture: 0, enclosure: 0.55};
 
 /** A wall or tall item nearer than this crowds the picture. */
-const CROWDING_DISTANCE_MM = 1000;
+const CROWDING_DISTANCE_MM = 1200;
 const SECTOR_DEG = 10;
 
 function getEdges(polygon) {
@@ -146,7 +146,7 @@ export function scoreFrame(sightings, forward, halfTangent, tilt) {
     }
     const share = framedCount / (2 * corners.length);
     score +=
-      value * share ** 1.5 -
+      value * share ** 2.2 -
       (isNear && share > 0 && share < 0.75 ? CROPPED_NEAR_ITEM_PENALTY : 0);
   }
   return score;

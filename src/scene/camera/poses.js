@@ -28,6 +28,9 @@ export const STILL_ASPECT = 4 / 3;
 
 const ORBIT_FOV_DEG = 30;
 const ORBIT_MARGIN = 1.1;
+
+/** Raises the room clear of the controls along the bottom. */
+const ORBIT_SHIFT_Y = -0.06;
 const ELEVATION_LIMITS_DEG = [4, 88];
 const ZOOM_LIMITS = [0.7, 3];
 const WALK_FOV_LIMITS_DEG = [30, 90];
@@ -136,7 +139,7 @@ function getOrbitCamera(pose, {outline, room}, aspect) {
   // The room's silhouette is at most its bounding sphere high and its plan's diagonal wide.
   const radiusMm = Math.max(
     Math.hypot(planRadiusMm, room.ceilingHeightMm / 2),
-    (planRadiusMm + 150) / aspect,
+    (planRadiusMm + 200) / aspect,
   );
   const distance = (radiusMm * METRES_PER_MM * ORBIT_MARGIN) / halfTangent;
   const target = toScenePoint(
@@ -151,7 +154,7 @@ function getOrbitCamera(pose, {outline, room}, aspect) {
     position: target.clone().addScaledVector(direction, -distance).toArray(),
     target: target.toArray(),
     verticalFovDeg: getFovDeg(halfTangent / pose.zoom),
-    shiftY: 0,
+    shiftY: ORBIT_SHIFT_Y,
   };
 }
 

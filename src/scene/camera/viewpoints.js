@@ -48,14 +48,14 @@ const SUBJECTS = {
   },
   basin: {
     categories: ['vanity', 'basin'],
-    heightMm: 1350,
-    focusMm: 1020,
+    heightMm: 1300,
+    focusMm: 950,
     fovsDeg: [52, 62, 72, 82],
   },
   wc: {
     categories: ['wc'],
-    heightMm: 1100,
-    focusMm: 650,
+    heightMm: 1050,
+    focusMm: 560,
     fovsDeg: [52, 62, 72, 82],
   },
 };
@@ -79,7 +79,7 @@ const SUBJECT_TURNS_DEG = [-12, 0, 12];
 /** An item this close to the subject, such as the mirror over a basin, belongs to it. */
 const SUBJECT_REACH_MM = 450;
 const CONTEXT_SHARE = 0.12;
-const WIDE_LENS_PENALTY = 0.42;
+const WIDE_LENS_PENALTY = 0.36;
 const CROWDING_PENALTY = 0.7;
 const OFF_CENTRE_PENALTY_PER_DEG = 0.004;
 const PREFERRED_SUBJECT_DISTANCE_MM = 1900;

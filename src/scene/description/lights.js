@@ -14,6 +14,9 @@ const BEAM_EXPONENT = 3;
 /** Allows for the light that furniture, doors and glazing absorb. */
 const CONTENTS_ABSORPTION = 0.06;
 
+/** As a photographer would, the lights offset this much of the tint that the surfaces give the room. */
+const WHITE_BALANCE_STRENGTH = 0.7;
+
 /** The share of a window's light that passes its frame and reveal. */
 const WINDOW_TRANSMISSION = 0.8;
 
@@ -23,18 +26,18 @@ const WINDOW_TRANSMISSION = 0.8;
  */
 export const LIGHTING_PRESETS = {
   daylight: {
-    level: 0.86,
+    level: 0.82,
     windowShare: 0.7,
     windowColour: [0.95, 1, 1.07],
     lampColour: [1.04, 0.99, 0.93],
     windowEmission: [2.3, 2.45, 2.7],
   },
   evening: {
-    level: 0.56,
+    level: 0.72,
     windowShare: 0.02,
     windowColour: [0.45, 0.8, 2],
-    lampColour: [1.2, 0.96, 0.72],
-    windowEmission: [0.06, 0.12, 0.32],
+    lampColour: [1.11, 0.98, 0.83],
+    windowEmission: [0.1, 0.15, 0.3],
   },
 };
 
@@ -145,9 +148,16 @@ export function createLighting({
         0,
       ) / area,
   );
-  const absorption =
-    1 - (albedo[0] + albedo[1] + albedo[2]) / 3 + CONTENTS_ABSORPTION;
-  const flux = preset.level * Math.PI * area * absorption;
+  const absorptions = albedo.map(value => 1 - value + CONTENTS_ABSORPTION);
+  const meanAbsorption = (absorptions[0] + absorptions[1] + absorptions[2]) / 3;
+  const flux = preset.level * Math.PI * area * meanAbsorption;
+  const balanceWhite = colour =>
+    colour.map(
+      (value, channel) =>
+        value *
+        (absorptions[channel] / meanAbsorption) ** WHITE_BALANCE_STRENGTH,
+    );
+
   const windowShapes = windows
     .map(createWindowShape)
     .sort((a, b) => getLightArea(b) - getLightArea(a))
@@ -159,29 +169,29 @@ export function createLighting({
   // A window under 0.5 m² gives a smaller share, rather than an implausibly bright one.
   const windowShare =
     preset.windowShare * Math.min(1, Math.sqrt(windowArea / 0.5));
-  const lights = [
-    ...distributeFlux(
-      windowShapes,
-      (flux * windowShare) / WINDOW_TRANSMISSION,
-      preset.windowColour,
-    ),
-    ...distributeFlux(
-      downlightPoints.map(point =>
-        createDownlightShape(point, ceilingHeightMm),
-      ),
-      flux * (1 - windowShare),
-      preset.lampColour,
-    ),
-  ];
-  const ambientRadiance = albedo.map(
-    (value, channel) =>
-      value *
-      preset.level *
-      MathUtils.lerp(
-        preset.lampColour[channel],
-        preset.windowColour[channel],
-        windowShare,
-      ),
+  const lampShapes = downlightPoints.map(point =>
+    createDownlightShape(point, ceilingHeightMm),
   );
-  return {lights, ambientRadiance};
+  const meanColour = preset.lampColour.map((value, channel) =>
+    MathUtils.lerp(value, preset.windowColour[channel], windowShare),
+  );
+  return {
+    lights: [
+      ...distributeFlux(
+        windowShapes,
+        (flux * windowShare) / WINDOW_TRANSMISSION,
+        balanceWhite(preset.windowColour),
+      ),
+      ...distributeFlux(
+        lampShapes,
+        flux * (1 - windowShare),
+        balanceWhite(preset.lampColour),
+      ),
+    ],
+    ambientRadiance: balanceWhite(meanColour).map(
+      (value, channel) =>
+        (value * albedo[channel] * preset.level * meanAbsorption) /
+        absorptions[channel],
+    ),
+  };
 }

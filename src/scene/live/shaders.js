@@ -79,7 +79,7 @@ export const GATHER_SHADERS = {
     ${LIGHTMAP_CHUNK}
     ${PROBE_CHUNK}
     const float PI = 3.14159265;
-    const float BOUNCE_PROBE_LEVEL = 4.5;
+    const float BOUNCE_PROBE_LEVEL = 5.2;
     const float MAX_BOUNCE_RADIANCE = 1.1;
     const float OCCLUDER_REFLECTANCE = 0.42;
     uniform highp sampler2DShadow depthAtlas;
@@ -112,6 +112,8 @@ export const GATHER_SHADERS = {
 
     vec4 gatherAmbient(vec3 position, vec3 normal, float offsetTexels) {
       float texelSize = 2.0 * roomSphere.w / VIEW_SIZE;
+      // Items are far from the ceiling, where so few views would give them separate shadows.
+      float ceilingWeight = smoothstep(roomMax.y - 0.5, roomMax.y, position.y);
       vec4 sum = vec4(0.0);
       float totalWeight = 1e-6;
       int viewCount = hasShadows ? AMBIENT_VIEW_COUNT : 0;
@@ -121,6 +123,7 @@ export const GATHER_SHADERS = {
         if (weight > 0.0) {
           vec3 offset = (normal * offsetTexels + direction * 0.5) * texelSize;
           float visibility = getVisibility(MAX_LIGHT_SAMPLE_COUNT + index, projectToAmbient(index, position + offset));
+          visibility = mix(visibility, 1.0, ceilingWeight);
           vec3 radiance = min(sampleRoom(position, direction, BOUNCE_PROBE_LEVEL), MAX_BOUNCE_RADIANCE);
           sum += weight * vec4(radiance * visibility, visibility);
           totalWeight += weight;
@@ -170,9 +173,9 @@ export const ROOM_SHADERS = {
     in vec2 lightTexel;
     in vec3 tags;
     out vec3 worldPosition;
-    out vec3 worldNormal;
+    centroid out vec3 worldNormal;
     out vec2 surfaceUv;
-    out vec4 lightSample;
+    centroid out vec4 lightSample;
     flat out ivec2 surfaceTags;
     void main() {
       worldPosition = position;
@@ -198,9 +201,9 @@ export const ROOM_SHADERS = {
     uniform mat4 reflectionMatrix;
     uniform vec4 reflectionPlane;
     in vec3 worldPosition;
-    in vec3 worldNormal;
+    centroid in vec3 worldNormal;
     in vec2 surfaceUv;
-    in vec4 lightSample;
+    centroid in vec4 lightSample;
     flat in ivec2 surfaceTags;
     out vec4 colour;
 
@@ -222,9 +225,9 @@ export const ROOM_SHADERS = {
       vec3 radiance = diffuse + fresnel * reflected * min(1.0, 0.3 + light.a);
       float alpha = 1.0;
       if (surface.kind == KIND_GLASS) {
-        float absorbed = 1.0 - surface.albedo.r;
+        float absorbed = 2.0 * (1.0 - surface.albedo.r);
         alpha = min(1.0, 1.6 * fresnel.g + absorbed);
-        radiance = (1.6 * fresnel * reflected + absorbed * vec3(0.25, 0.6, 0.48) * ambientRadiance) / alpha;
+        radiance = (1.6 * fresnel * reflected + absorbed * vec3(0.55, 0.95, 0.9) * ambientRadiance) / alpha;
       } else if (surface.kind == KIND_EMISSIVE) {
         radiance = surface.emission * (isProbePass ? PROBE_EMISSION_GAIN : 1.0);
       }
