@@ -1,6 +1,12 @@
 import which from 'which';
 
-const CHROMIUM_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
+// The headless shell comes first, because it needs half the processor time.
+const CHROMIUM_COMMANDS = [
+  'chromium-headless-shell',
+  'chromium',
+  'chromium-browser',
+  'google-chrome',
+];
 
 function findChromium() {
   const executablePath =
