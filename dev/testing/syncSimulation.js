@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import {createApi} from 'api/endpoints';
 import {discardRejectedRecords, writeRecords} from 'store/records/actions';
-import {getContent} from 'store/records/stamping';
+import {getContent} from 'store/records/documents';
 import {
   selectPendingVersions,
   selectRejectedVersions,

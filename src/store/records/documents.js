@@ -1,3 +1,5 @@
+import isEqual from 'fast-deep-equal';
+
 /**
  * Records are grouped into documents, and each document is one storage value:
  * a project with everything in it, a bucket of products, or the settings.
@@ -65,6 +67,17 @@ export function getVersion(document, reference) {
     document.tombstones[reference.id] ??
     null
   );
+}
+
+/** Returns a record without the fields that describe its revision. */
+export function getContent(record) {
+  const {clientModifiedAt, deviceId, serverCommittedAt, isDeleted, ...content} =
+    record;
+  return content;
+}
+
+export function hasSameContent(first, second) {
+  return isEqual(getContent(first), getContent(second));
 }
 
 export function isSameRevision(first, second) {

@@ -91,6 +91,36 @@ test('a pull does not overwrite a pending record', async () => {
   expect(getBath().xMm).toBe(100);
 });
 
+test('a winner with the sent stamp but other fields replaces the local record', async () => {
+  const {store, select, getBath, editBath} = await createProjectStore();
+  editBath({xMm: 100});
+  const [version] = select(selectPendingVersions);
+  const answer = {
+    ...version,
+    sentRecord: version.record,
+    record: {...version.record, xMm: 200},
+  };
+
+  store.dispatch(storeServerVersions({versions: [answer]}));
+
+  expect(getBath().xMm).toBe(200);
+});
+
+test('an acknowledgement keeps the identity of the record', async () => {
+  const {store, select, getBath, editBath} = await createProjectStore();
+  editBath({xMm: 100});
+  const [version] = select(selectPendingVersions);
+  const answer = {
+    ...version,
+    sentRecord: version.record,
+    record: {...version.record, serverCommittedAt: 1, isDeleted: false},
+  };
+
+  store.dispatch(storeServerVersions({versions: [answer]}));
+
+  expect(getBath()).toBe(version.record);
+});
+
 describe('a generic product', () => {
   test('is stored with stamp 0 when it is placed', async () => {
     const {select, editBath} = await createProjectStore();

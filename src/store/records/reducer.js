@@ -9,6 +9,7 @@ import {
 import {
   EMPTY_DOCUMENT,
   getVersion,
+  hasSameContent,
   isSameRevision,
   storeVersions,
   updateDocuments,
@@ -26,6 +27,14 @@ function isEmpty(document) {
     document.tombstones,
     ...Object.values(document.records),
   ].every(entries => Object.keys(entries).length === 0);
+}
+
+/** Stamps alone cannot tell: a product restored both here and by the server gets the same one. */
+function isSameVersion(first, second) {
+  return (
+    isSameRevision(first, second) &&
+    (first.isDeleted || hasSameContent(first, second))
+  );
 }
 
 function applyLocalVersions(document, versions) {
@@ -73,8 +82,8 @@ function applyServerVersions(document, versions) {
       }
       delete pending[id];
     }
-    // An unchanged revision keeps its identity, so that no selector recomputes.
-    if (!isSameRevision(localRecord, record)) {
+    // An unchanged record keeps its identity, so that no selector recomputes.
+    if (!isSameVersion(localRecord, record)) {
       newVersions.push(version);
     }
   }

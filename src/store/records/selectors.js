@@ -52,12 +52,14 @@ export const selectProjectStatus = createSelector(
 /** The quote as it applies now: a draft when none is stored or the design has changed. */
 export const selectQuote = createSelector(
   [
+    // The first input ties the cached result's lifetime to the project record.
+    selectProject,
     (state, projectId) => selectProjectRecords(state, projectId).quote,
     selectProjectStatus,
     state => selectUserSettings(state).defaultTaxRate,
     (state, projectId) => projectId,
   ],
-  (quote, status, defaultTaxRate, projectId) => {
+  (project, quote, status, defaultTaxRate, projectId) => {
     if (quote) {
       return quote.status === status ? quote : buildDraftQuote(quote);
     }

@@ -1,18 +1,12 @@
-import isEqual from 'fast-deep-equal';
 import {
   getCollection,
+  getContent,
   getDocument,
   getLiveRecord,
   getVersion,
+  hasSameContent,
 } from './documents';
 import {selectProductsById} from './productSelectors';
-
-/** Returns a record without the fields that describe its revision. */
-export function getContent(record) {
-  const {clientModifiedAt, deviceId, serverCommittedAt, isDeleted, ...content} =
-    record;
-  return content;
-}
 
 function findProjectId(collections, change) {
   if (change.type === 'project') {
@@ -41,7 +35,7 @@ export function listEffectiveChanges(collections, changes) {
     .filter(change => {
       const stored = getLiveRecord(getDocument(collections, change), change);
       return stored && change.record
-        ? !isEqual(getContent(stored), getContent(change.record))
+        ? !hasSameContent(stored, change.record)
         : stored !== change.record;
     });
 }

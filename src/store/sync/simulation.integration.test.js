@@ -1,4 +1,4 @@
-import {getContent} from 'store/records/stamping';
+import {getContent} from 'store/records/documents';
 import {runSyncSimulation} from '../../../dev/testing/syncSimulation';
 import {startTestServer} from '../../../dev/testing/testServer';
 
