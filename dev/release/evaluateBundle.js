@@ -44,6 +44,7 @@ function createNativeModules(reportError) {
     }),
     NativeReactNativeFeatureFlagsCxx: null,
     NativePerformanceCxx: null,
+    EXDevLauncher: null,
     ExceptionsManager: createInertValue({
       reportException: ({message, isFatal}) => isFatal && reportError(message),
     }),
@@ -67,7 +68,7 @@ export function evaluateBundle(code) {
     __workletsModuleProxy: createInertValue(),
     __reanimatedModuleProxy: createInertValue(),
     expo: createInertValue({
-      modules: createInertValue({ExponentConstants: {}}),
+      modules: createInertValue({ExponentConstants: {}, ExpoUpdates: {}}),
     }),
     nativeLoggingHook() {},
     ...Object.fromEntries(
