@@ -105,7 +105,7 @@ test('an imported price reaches the printed quote to the penny', async ({
   await desktop.getByRole('link', {name: /Hartley/}).click();
   await desktop.emulateMedia({media: 'print'});
   await expect(
-    desktop.getByRole('row', {name: /^00123 Café steel bath/}),
+    desktop.getByRole('row', {name: /^Café steel bath 00123/}),
   ).toBeVisible();
   await expect(
     desktop.getByRole('row', {name: 'Total £1,140.29', exact: true}),

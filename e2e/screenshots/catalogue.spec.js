@@ -49,6 +49,7 @@ test('price-list import', async ({app, account, saveScreenshot}) => {
   await chooseFile(app, 'Choose a file', buildCsvFile(PRICE_LIST));
   await app.getByRole('heading', 'Columns').waitFor();
   await saveScreenshot('import-questions');
+  await app.tap('Point: 1,234.56', 'radio');
   await app.tap('Box', 'radio');
   await app.tap('Northgate Bathrooms');
   await app.getByRole('radio', 'Update 1').waitFor();

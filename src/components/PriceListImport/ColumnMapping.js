@@ -1,4 +1,6 @@
-import {FlatList, View} from 'react-native';
+import {useState} from 'react';
+import {View} from 'react-native';
+import {Button} from 'common/Button/Button';
 import {Card} from 'common/Card/Card';
 import {Notice} from 'common/Notice/Notice';
 import {SelectField} from 'common/SelectField/SelectField';
@@ -8,7 +10,8 @@ import {assignColumn} from './importRequest';
 import {styles} from './styles';
 
 const labels = strings.priceListImport.columns;
-const SAMPLE_COUNT = 3;
+const SAMPLE_COUNT = 2;
+const COLLAPSED_COLUMN_COUNT = 10;
 
 const FIELD_OPTIONS = [
   {value: '', label: labels.ignore},
@@ -46,9 +49,17 @@ function FileColumn({
   );
 }
 
-/** The file's columns side by side, each with the field that it is read as and its first cells. */
+/** The file's columns, each with the field that it is read as and its first cells. */
 export function ColumnMapping({preview, columns, onChange}) {
   const question = preview.questions.find(({option}) => option === 'columns');
+  const [isExpanded, setIsExpanded] = useState(false);
+  const mappedIndexes = Object.values(columns);
+  const visibleColumns = preview.fileColumns.filter(
+    ({index}) =>
+      isExpanded ||
+      index < COLLAPSED_COLUMN_COUNT ||
+      mappedIndexes.includes(index),
+  );
   return (
     <View style={styles.section}>
       <View>
@@ -65,21 +76,23 @@ export function ColumnMapping({preview, columns, onChange}) {
           message={labels.missing(question.missingFields)}
         />
       )}
-      <Card isPadded={false}>
-        <FlatList
-          horizontal
-          data={preview.fileColumns}
-          keyExtractor={({index}) => String(index)}
-          renderItem={({item}) => (
-            <FileColumn
-              fileColumn={item}
-              columns={columns}
-              onChange={onChange}
-            />
-          )}
-          contentContainerStyle={styles.fileColumns}
-        />
+      <Card style={styles.fileColumns}>
+        {visibleColumns.map(fileColumn => (
+          <FileColumn
+            key={fileColumn.index}
+            fileColumn={fileColumn}
+            columns={columns}
+            onChange={onChange}
+          />
+        ))}
       </Card>
+      {visibleColumns.length < preview.fileColumns.length && (
+        <Button
+          variant="secondary"
+          label={labels.showAll(preview.fileColumns.length)}
+          onPress={() => setIsExpanded(true)}
+        />
+      )}
     </View>
   );
 }

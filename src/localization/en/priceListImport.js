@@ -66,6 +66,7 @@ export default {
     subtitle: 'Check that each column of the file is read as the right thing.',
     fields: FIELDS,
     ignore: 'Don’t import',
+    showAll: count => `Show all ${count} columns`,
     unnamed: number => `Column ${number}`,
     missing: fields =>
       `Choose a column for: ${fields.map(field => FIELDS[field]).join(', ')}.`,
