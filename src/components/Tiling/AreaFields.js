@@ -20,6 +20,7 @@ import {isSheetProduct} from 'domain/tiling/tileProduct';
 import {LayoutSample} from 'drawings/tiling/LayoutSample';
 import strings from 'localization/en';
 import {AreaField} from './AreaField';
+import {WetWallsRow} from './WallActions';
 import {styles} from './styles';
 
 const text = strings.tiling;
@@ -126,6 +127,7 @@ export function AreaFields({editor}) {
       {isTile && <LayoutChoice editor={editor} />}
       {wall && <HeightChoice editor={editor} />}
       {wall && <ExtentFields editor={editor} edges={['minY', 'maxY']} />}
+      {wall && !isReadOnly && <WetWallsRow editor={editor} />}
       <FieldRow>
         {isTile && (
           <AreaField

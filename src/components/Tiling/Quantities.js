@@ -1,8 +1,9 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import {useDeferredValue, useMemo} from 'react';
 import {View} from 'react-native';
-import {Notice} from 'common/Notice/Notice';
 import {Text} from 'common/Text/Text';
+import {Touchable} from 'common/Touchable/Touchable';
 import {buildPartLines} from 'domain/pricing/partLines';
 import {calculateProductConsumption} from 'domain/tiling/consumption';
 import {
@@ -100,30 +101,37 @@ export function ConsumptionCheck({
     return null;
   }
   const {consumption, orderedTileCount, shortfall} = check;
-  if (shortfall) {
-    return (
-      <Notice
-        tone="warning"
-        message={text.formatShortfall(consumption, orderedTileCount)}
-        actionLabel={
-          !isReadOnly &&
-          shortfall.changes.length > 0 &&
-          text.raiseWaste(shortfall.wastePct)
-        }
-        onAction={() =>
-          applyChanges(
-            checkConsumption(design, productId)?.shortfall?.changes ?? [],
-          )
-        }
-      />
-    );
-  }
+  const Icon = shortfall ? TriangleAlert : CircleCheck;
+  const formatMessage = shortfall
+    ? text.formatShortfall
+    : text.formatConsumption;
+  // Both states have one height, so that the drawing above does not resize between edits.
   return (
-    <View style={styles.consumption}>
-      <CircleCheck size={16} color={colors.success} />
-      <Text variant="caption" color="textSecondary" style={styles.fill}>
-        {text.formatConsumption(consumption, orderedTileCount)}
+    <View style={[styles.consumption, shortfall && styles.shortfall]}>
+      <Icon size={16} color={shortfall ? colors.warning : colors.success} />
+      <Text
+        variant="caption"
+        color={shortfall ? 'warning' : 'textSecondary'}
+        style={styles.fill}>
+        {formatMessage(consumption, orderedTileCount)}
       </Text>
+      {shortfall?.changes.length > 0 && !isReadOnly && (
+        <Touchable
+          onPress={() =>
+            applyChanges(
+              checkConsumption(design, productId)?.shortfall?.changes ?? [],
+            )
+          }
+          style={styles.remedy}>
+          <Text
+            variant="caption"
+            weight="semiBold"
+            color="warning"
+            style={styles.remedyLabel}>
+            {text.raiseWaste(shortfall.wastePct)}
+          </Text>
+        </Touchable>
+      )}
     </View>
   );
 }

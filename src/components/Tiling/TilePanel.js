@@ -11,16 +11,15 @@ import {Text} from 'common/Text/Text';
 import {Touchable} from 'common/Touchable/Touchable';
 import {ProductPicture} from 'components/ProductCard/ProductPicture';
 import {getSalesUnit} from 'domain/pricing/salesUnit';
-import {copyToEveryWall, tileWetWalls} from 'domain/tiling/edits';
 import {getNetArea, getSurfaceLayout} from 'domain/tiling/surfaceLayout';
 import {getTileSize} from 'domain/tiling/tileProduct';
 import {useFormatMoney} from 'hooks/useFormatMoney';
 import {useLayout} from 'hooks/useLayout';
-import {useServices} from 'hooks/useServices';
 import strings from 'localization/en';
 import {colors, sizes} from 'theme';
 import {AreaFields} from './AreaFields';
 import {LookButton} from './LookButton';
+import {EveryWallButton} from './WallActions';
 import {styles} from './styles';
 
 const text = strings.tiling;
@@ -54,39 +53,6 @@ function TileHeader({product, isReadOnly, onPress}) {
   );
 }
 
-function WallActions({editor: {design, area, product, applyChanges}}) {
-  const {notifier} = useServices();
-  const wetWallChanges = tileWetWalls(design, area.id);
-
-  function applyAndConfirm(changes, message) {
-    if (applyChanges(changes)) {
-      notifier.showToast({type: 'success', text: message});
-    }
-  }
-
-  return (
-    <>
-      {wetWallChanges.length > 0 && (
-        <Button
-          variant="secondary"
-          label={text.tileWetWalls}
-          onPress={() => applyAndConfirm(wetWallChanges, text.tiledWetWalls)}
-        />
-      )}
-      <Button
-        variant="secondary"
-        label={text.useOnEveryWall}
-        onPress={() =>
-          applyAndConfirm(
-            copyToEveryWall(design, area.id),
-            text.usedOnEveryWall(product.name),
-          )
-        }
-      />
-    </>
-  );
-}
-
 /** The selected area's tile and settings. `summary` goes beneath the tile where the drawing has no room for it. */
 export function TilePanel({editor, summary, onChangeTile, onAddArea}) {
   const {design, surfaceId, wall, areas, area, product, isReadOnly} = editor;
@@ -98,7 +64,7 @@ export function TilePanel({editor, summary, onChangeTile, onAddArea}) {
       footer={
         !isReadOnly &&
         (wall ? (
-          <WallActions editor={editor} />
+          <EveryWallButton editor={editor} />
         ) : (
           <LookButton editor={editor} />
         ))

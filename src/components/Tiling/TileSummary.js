@@ -31,7 +31,7 @@ export function TileSummary({editor}) {
       <Touchable
         accessibilityHint={strings.tiling.showQuantities}
         onPress={() => setIsDialogVisible(true)}
-        style={styles.summaryButton}>
+        style={[styles.summaryButton, !isPhone && styles.canvasSummaryButton]}>
         <QuantityFigures
           usage={usage}
           areaMm2={areaMm2}

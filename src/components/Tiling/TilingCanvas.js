@@ -3,7 +3,7 @@ import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import {useState} from 'react';
 import {View} from 'react-native';
 import {Gesture, GestureDetector} from 'react-native-gesture-handler';
-import Animated from 'react-native-reanimated';
+import Animated, {useAnimatedStyle} from 'react-native-reanimated';
 import {IconButton} from 'common/IconButton/IconButton';
 import {AREA_EDGES, getEdgeTrack} from 'domain/tiling/areaEdges';
 import {
@@ -14,32 +14,42 @@ import {
   isEmptyBounds,
 } from 'domain/tiling/tileAreas';
 import {TilingDrawing} from 'drawings/tiling/TilingDrawing';
-import {
-  findSheetTile,
-  fitSheetViewport,
-  toSheetPoint,
-} from 'drawings/tiling/tilingSheet';
+import {findSheetTile, toSheetPoint} from 'drawings/tiling/tilingSheet';
 import strings from 'localization/en';
 import {EdgeHandle} from './EdgeHandle';
 import {PieceCard} from './PieceCard';
+import {ZoomLayer} from './ZoomLayer';
 import {canvasStyles as styles} from './canvasStyles';
 import {useZoom} from './useZoom';
 
-function AreaHandles({editor, viewport}) {
+function AreaHandles({editor, viewport, liveViewport}) {
   const {design, wall, area} = editor;
   const bounds = getAreaBounds(area, getWallBounds(design, wall));
+  // The handles are positioned for `viewport`, so they are hidden during a pinch or pan.
+  const visibilityStyle = useAnimatedStyle(() => {
+    const {scale, offsetX, offsetY} = liveViewport.get();
+    const isAtRest =
+      scale === viewport.scale &&
+      offsetX === viewport.offsetX &&
+      offsetY === viewport.offsetY;
+    return {opacity: isAtRest ? 1 : 0};
+  });
+  if (isEmptyBounds(bounds)) {
+    return null;
+  }
   return (
-    !isEmptyBounds(bounds) &&
-    AREA_EDGES.map(edge => (
-      <EdgeHandle
-        key={edge}
-        edge={edge}
-        bounds={bounds}
-        track={getEdgeTrack(design, wall, area, edge)}
-        viewport={viewport}
-        onMove={positionMm => editor.moveEdge(edge, positionMm)}
-      />
-    ))
+    <Animated.View style={[styles.handles, visibilityStyle]}>
+      {AREA_EDGES.map(edge => (
+        <EdgeHandle
+          key={edge}
+          edge={edge}
+          bounds={bounds}
+          track={getEdgeTrack(design, wall, area, edge)}
+          viewport={viewport}
+          onMove={positionMm => editor.moveEdge(edge, positionMm)}
+        />
+      ))}
+    </Animated.View>
   );
 }
 
@@ -53,10 +63,8 @@ function findAreaAt({design, wall}, point) {
 /** The drawing with its gestures: tap a tile or an area, drag an area's edges, pinch and pan. */
 export function TilingCanvas({sheet, editor, width, height}) {
   const size = {width, height};
-  const {viewport, layerStyle, gesture, isZoomed, zoomIn, zoomToFit} = useZoom(
-    fitSheetViewport(sheet, size),
-    size,
-  );
+  const {viewport, liveViewport, gesture, isZoomed, zoomIn, zoomToFit} =
+    useZoom(sheet, size);
   const [tappedTile, setTappedTile] = useState(null);
   // An edit lays the surface out again, which leaves the tapped piece behind.
   const isTileCurrent = sheet.placedFaces.some(({face}) =>
@@ -83,13 +91,17 @@ export function TilingCanvas({sheet, editor, width, height}) {
     <View style={styles.canvas}>
       <GestureDetector gesture={Gesture.Race(gesture, tap)}>
         <View
+          accessible
           collapsable={false}
           role="img"
           aria-label={strings.tiling.drawingLabel(
             strings.tiling.formatSurface(sheet.wall),
           )}
           style={styles.fill}>
-          <Animated.View style={[size, layerStyle]}>
+          <ZoomLayer
+            viewport={viewport}
+            liveViewport={liveViewport}
+            size={size}>
             <TilingDrawing
               sheet={sheet}
               viewport={viewport}
@@ -97,12 +109,16 @@ export function TilingCanvas({sheet, editor, width, height}) {
               areaId={editor.area?.id}
               selectedTile={selectedTile}
             />
-            {sheet.wall && editor.area && !editor.isReadOnly && (
-              <AreaHandles editor={editor} viewport={viewport} />
-            )}
-          </Animated.View>
+          </ZoomLayer>
         </View>
       </GestureDetector>
+      {sheet.wall && editor.area && !editor.isReadOnly && (
+        <AreaHandles
+          editor={editor}
+          viewport={viewport}
+          liveViewport={liveViewport}
+        />
+      )}
       <View
         style={[styles.zoomControls, isZoomed && styles.raisedZoomControls]}>
         {isZoomed && (

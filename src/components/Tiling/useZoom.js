@@ -1,122 +1,69 @@
-import {useMemo, useState} from 'react';
+import {useLayoutEffect, useMemo, useState} from 'react';
 import {Gesture} from 'react-native-gesture-handler';
-import {useAnimatedStyle, useSharedValue} from 'react-native-reanimated';
+import {useSharedValue} from 'react-native-reanimated';
 import {scheduleOnRN} from 'react-native-worklets';
-import {clampValue} from 'domain/geometry/vector';
+import {
+  getViewportLimits,
+  panViewport,
+  zoomViewport,
+} from 'components/Planner/canvas/viewportMath';
+import {fitSheetViewport, getSheetBounds} from 'drawings/tiling/tilingSheet';
 
-const NO_ZOOM = {factor: 1, x: 0, y: 0};
-const MAX_SCALE_PX_PER_MM = 1.5;
 const BUTTON_ZOOM_FACTOR = 2;
 
-/** Scales about focus and pans by shift, keeping the drawing over the whole view. */
-function changeZoom(
-  zoom,
-  {factorChange, focus, shift},
-  {width, height, maxFactor},
-) {
-  'worklet';
-  const factor = clampValue(zoom.factor * factorChange, 1, maxFactor);
-  const ratio = factor / zoom.factor;
-  return {
-    factor,
-    x: clampValue(
-      focus.x + (zoom.x - focus.x) * ratio + shift.x,
-      width * (1 - factor),
-      0,
-    ),
-    y: clampValue(
-      focus.y + (zoom.y - focus.y) * ratio + shift.y,
-      height * (1 - factor),
-      0,
-    ),
-  };
-}
-
 /**
- * Pinch and pan over a fitted viewport. During a gesture `layerStyle` stretches
- * the last drawing; `viewport` changes, and the drawing is redone, when it ends.
+ * Pinch and pan over a tiling sheet. `liveViewport` follows the fingers on the
+ * UI thread; `viewport`, at which the sheet is drawn, changes when they lift.
  */
-export function useZoom({scale, offsetX, offsetY}, {width, height}) {
-  const [zoom, setZoom] = useState(NO_ZOOM);
-  const liveZoom = useSharedValue(NO_ZOOM);
+export function useZoom(sheet, size) {
+  const [userViewport, setUserViewport] = useState(null);
+  const fittedViewport = fitSheetViewport(sheet, size);
   const limits = {
-    width,
-    height,
-    maxFactor: Math.max(1, MAX_SCALE_PX_PER_MM / scale),
+    ...getViewportLimits(fittedViewport, getSheetBounds(sheet), size),
+    minScale: fittedViewport.scale,
   };
+  const isZoomed =
+    userViewport !== null && userViewport.scale > fittedViewport.scale;
+  const {scale, offsetX, offsetY} = isZoomed ? userViewport : fittedViewport;
+  const viewport = useMemo(
+    () => ({scale, offsetX, offsetY}),
+    [scale, offsetX, offsetY],
+  );
+  const liveViewport = useSharedValue(viewport);
+
+  // userViewport is a dependency because a gesture can end without changing the viewport.
+  useLayoutEffect(() => {
+    liveViewport.set(viewport);
+  }, [liveViewport, viewport, userViewport]);
 
   const pinch = Gesture.Pinch()
     .onChange(({scaleChange, focalX, focalY}) => {
-      liveZoom.set(
-        changeZoom(
-          liveZoom.get(),
-          {
-            factorChange: scaleChange,
-            focus: {x: focalX, y: focalY},
-            shift: NO_ZOOM,
-          },
-          limits,
-        ),
+      const focus = {x: focalX, y: focalY};
+      liveViewport.set(
+        zoomViewport(liveViewport.get(), scaleChange, focus, focus, limits),
       );
     })
-    .onEnd(() => scheduleOnRN(setZoom, liveZoom.get()));
+    .onEnd(() => scheduleOnRN(setUserViewport, liveViewport.get()));
   const pan = Gesture.Pan()
+    .enabled(isZoomed)
     .averageTouches(true)
     .onChange(({changeX, changeY}) => {
-      liveZoom.set(
-        changeZoom(
-          liveZoom.get(),
-          {factorChange: 1, focus: NO_ZOOM, shift: {x: changeX, y: changeY}},
-          limits,
-        ),
+      liveViewport.set(
+        panViewport(liveViewport.get(), {x: changeX, y: changeY}, limits),
       );
     })
-    .onEnd(() => scheduleOnRN(setZoom, liveZoom.get()));
+    .onEnd(() => scheduleOnRN(setUserViewport, liveViewport.get()));
 
-  const layerStyle = useAnimatedStyle(() => {
-    const {factor, x, y} = liveZoom.get();
-    const ratio = factor / zoom.factor;
-    // A view scales about its centre, and the zoom about its top-left corner.
-    return {
-      transform: [
-        {translateX: x - zoom.x * ratio + ((ratio - 1) * width) / 2},
-        {translateY: y - zoom.y * ratio + ((ratio - 1) * height) / 2},
-        {scale: ratio},
-      ],
-    };
-  });
-
-  const viewport = useMemo(
-    () => ({
-      scale: scale * zoom.factor,
-      offsetX: offsetX * zoom.factor + zoom.x,
-      offsetY: offsetY * zoom.factor + zoom.y,
-    }),
-    [scale, offsetX, offsetY, zoom],
-  );
-
-  function applyZoom(nextZoom) {
-    liveZoom.set(nextZoom);
-    setZoom(nextZoom);
-  }
-
+  const centre = {x: size.width / 2, y: size.height / 2};
   return {
     viewport,
-    layerStyle,
+    liveViewport,
+    isZoomed,
     gesture: Gesture.Simultaneous(pinch, pan),
-    isZoomed: zoom.factor > 1,
     zoomIn: () =>
-      applyZoom(
-        changeZoom(
-          zoom,
-          {
-            factorChange: BUTTON_ZOOM_FACTOR,
-            focus: {x: width / 2, y: height / 2},
-            shift: NO_ZOOM,
-          },
-          limits,
-        ),
+      setUserViewport(
+        zoomViewport(viewport, BUTTON_ZOOM_FACTOR, centre, centre, limits),
       ),
-    zoomToFit: () => applyZoom(NO_ZOOM),
+    zoomToFit: () => setUserViewport(null),
   };
 }

@@ -1,6 +1,10 @@
 import {applyChangesToDesign} from 'domain/design';
 import {putRecord} from 'domain/recordChanges';
-import {buildTiledDesign, getWallId} from '../../../dev/testing/tilingBuilders';
+import {
+  OTHER_TILE_SHAPE_ID,
+  buildTiledDesign,
+  getWallId,
+} from '../../../dev/testing/tilingBuilders';
 import {calculateConsumption} from './consumption';
 import {getTilePolygon, locateTile, toFacePoint} from './lattice';
 import {findCutPiece, getLocalPolygon} from './pieces';
@@ -66,6 +70,16 @@ describe('setting out', () => {
     expect(getRegions(design, 0)[0].pattern.origin.y).toBe(
       getRegions(design, 1)[0].pattern.origin.y,
     );
+  });
+
+  test('centres on the part of a wall that another tile leaves visible', () => {
+    const region = getRegion({
+      tiles: [
+        {walls: [0]},
+        {walls: [0], shapeId: OTHER_TILE_SHAPE_ID, toOffsetMm: 1100},
+      ],
+    });
+    expect(getLengths(getSettingOutMarks(region).x)).toEqual([350, 600, 350]);
   });
 
   test('a shift moves the edge cuts', () => {

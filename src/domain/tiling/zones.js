@@ -2,6 +2,8 @@
  * A zone is a tile area resolved for one face: {areaId, product, groutColour,
  * pattern, bounds}. A face's zones run from lowest to highest.
  */
+import {doBoundsOverlap, getBounds} from 'domain/geometry/polygon';
+import {createBoundsPolygon, subtractPolygons} from './clipping';
 import {
   findPatternOrigin,
   getBoundsEdges,
@@ -65,9 +67,34 @@ export function getFloorZones(design) {
   });
 }
 
+/**
+ * Returns the edges of the part of an area that other tiles leave visible. A
+ * wholly covered area keeps its own, since it still needs a pattern.
+ */
+function getVisibleEdges({area, bounds}, laterEntries) {
+  const coveringPolygons = laterEntries
+    .filter(
+      other =>
+        other.area.surface === area.surface &&
+        other.area.productId !== area.productId &&
+        doBoundsOverlap(other.bounds, bounds),
+    )
+    .map(other => createBoundsPolygon(other.bounds));
+  const polygons = subtractPolygons(
+    [createBoundsPolygon(bounds)],
+    coveringPolygons,
+  );
+  const parts =
+    polygons.length === 0
+      ? [bounds]
+      : polygons.map(polygon => getBounds(polygon.contour));
+  const edges = parts.map(getBoundsEdges);
+  return {x: edges.flatMap(({x}) => x), y: edges.flatMap(({y}) => y)};
+}
+
 /** Returns a Map from wall id to zones. Walls are set out together, so that courses line up. */
 export function getZonesByWallId(design) {
-  const entries = design.outline.walls
+  const wallEntries = design.outline.walls
     .flatMap(wall =>
       getSurfaceAreas(design, wall.id).map(area =>
         resolveArea(
@@ -78,9 +105,9 @@ export function getZonesByWallId(design) {
       ),
     )
     .filter(entry => !isEmptyBounds(entry.bounds))
-    .map(entry => ({
+    .map((entry, index, entries) => ({
       ...entry,
-      edges: getBoundsEdges(entry.bounds),
+      edges: getVisibleEdges(entry, entries.slice(index + 1)),
       courseKey: getCourseKey(entry.shape),
       columnKey: entry.area.surface + getColumnKey(entry.shape),
     }));
@@ -88,12 +115,12 @@ export function getZonesByWallId(design) {
   const zonesByWallId = new Map(
     design.outline.walls.map(wall => [wall.id, []]),
   );
-  for (const entry of entries) {
+  for (const entry of wallEntries) {
     const edges = {
-      x: entries
+      x: wallEntries
         .filter(other => other.columnKey === entry.columnKey)
         .flatMap(other => other.edges.x),
-      y: entries
+      y: wallEntries
         .filter(other => other.courseKey === entry.courseKey)
         .flatMap(other => other.edges.y),
     };

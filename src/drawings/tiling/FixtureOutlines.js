@@ -9,6 +9,7 @@ import {LABEL_HEIGHT_PX, getLabelWidth} from '../common/labelLayout';
 import {formatPoints} from '../common/viewport';
 import {toSheetScreenPoint} from './tilingSheet';
 
+const LABEL_INSET_PX = 3;
 const OUTLINED_CATEGORIES = [
   'bath',
   'showerTray',
@@ -41,7 +42,16 @@ export function FixtureOutlines({sheet, viewport}) {
     const {minX, minY, maxX, maxY} = getBounds(screenPoints);
     const name = strings.categories[item.category];
     const hasLabel =
-      maxX - minX > getLabelWidth(name) && maxY - minY > 2 * LABEL_HEIGHT_PX;
+      maxX - minX > getLabelWidth(name) + LABEL_INSET_PX &&
+      maxY - minY > 2 * LABEL_HEIGHT_PX;
+    // The start's dimensions often cross the middle of a fixture, so an unskewed one is labelled in its corner.
+    const labelCentre =
+      sheet.wall || item.angleDeg % 90 === 0
+        ? {
+            x: minX + getLabelWidth(name) / 2 + LABEL_INSET_PX,
+            y: minY + LABEL_HEIGHT_PX / 2 + LABEL_INSET_PX,
+          }
+        : getVertexMean(screenPoints);
     return (
       <G key={item.id}>
         <Polygon
@@ -51,9 +61,7 @@ export function FixtureOutlines({sheet, viewport}) {
           stroke={colors.outline}
           strokeDasharray="5 4"
         />
-        {hasLabel && (
-          <DrawingLabel {...getVertexMean(screenPoints)} text={name} />
-        )}
+        {hasLabel && <DrawingLabel {...labelCentre} text={name} />}
       </G>
     );
   });

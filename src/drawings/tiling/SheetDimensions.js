@@ -8,8 +8,8 @@ import {isRectangle} from '../room/wallDimensions';
 import {toSheetScreenPoint} from './tilingSheet';
 
 const ROW_SPACING_PX = 27;
-/** Lifts the start's horizontal dimension clear of the floor line. */
-const START_CLEARANCE_PX = 18;
+/** A start nearer than this to the floor has its dimensions moved aside, clear of its marker. */
+const START_CLEARANCE_PX = 44;
 
 function getSegmentLabel({fromMm, toMm, tileCount}) {
   return tileCount > 0
@@ -64,16 +64,18 @@ function getCutDimensions(sheet, viewport, marks) {
 
 function getStartDimensions(sheet, viewport, {start, datum}) {
   const getEnds = createEndsGetter(sheet, viewport);
-  const liftPx = sheet.wall
-    ? Math.max(0, START_CLEARANCE_PX - start.y * viewport.scale)
-    : 0;
+  const isLow = (start.y - datum.y) * viewport.scale < START_CLEARANCE_PX;
+  const asidePx = isLow ? START_CLEARANCE_PX * 0.75 : 0;
   return [
     {
-      ...getEnds({x: datum.x, y: start.y}, start, {x: 0, y: -liftPx}),
+      ...getEnds({x: datum.x, y: start.y}, start, {
+        x: 0,
+        y: (sheet.ySign * asidePx) / 2,
+      }),
       label: Math.round(start.x - datum.x),
     },
     {
-      ...getEnds({x: start.x, y: datum.y}, start),
+      ...getEnds({x: start.x, y: datum.y}, start, {x: asidePx, y: 0}),
       label: Math.round(start.y - datum.y),
     },
   ]

@@ -3,11 +3,12 @@ import {getWallOpenings} from 'domain/room/openings';
 import strings from 'localization/en';
 import {colors} from 'theme';
 import {DrawingLabel} from '../common/DrawingLabel';
+import {LABEL_HEIGHT_PX, getLabelWidth} from '../common/labelLayout';
+import {getViewportTransform} from '../common/viewport';
 import {OpeningElevation} from '../elevation/OpeningElevation';
 import {toScreenRectangle} from '../elevation/elevationViewport';
 import {RoomShell} from '../room/RoomShell';
 import {PlanSymbol} from '../symbols/PlanSymbol';
-import {getViewportTransform} from '../common/viewport';
 import {FaceTiles, getSheetTransform} from './FaceTiles';
 import {FixtureOutlines} from './FixtureOutlines';
 import {SheetDimensions} from './SheetDimensions';
@@ -15,6 +16,25 @@ import {formatPolygonsPath, getPatternTransform} from './tilePaths';
 import {getSheetMarks, offsetBounds} from './tilingSheet';
 
 const FACE_LABEL_GAP_PX = 14;
+
+function BoxingLabel({x, y, width, height}) {
+  const text = strings.tiling.boxing;
+  if (
+    Math.min(width, height) < LABEL_HEIGHT_PX ||
+    Math.max(width, height) < 2 * getLabelWidth(text)
+  ) {
+    return null;
+  }
+  const angleDeg = width < getLabelWidth(text) ? -90 : 0;
+  return (
+    <DrawingLabel
+      x={x + width / 2}
+      y={y + height / 3}
+      text={text}
+      angleDeg={angleDeg}
+    />
+  );
+}
 
 function FaceOutline({placedFace: {face, offset, isUnfolded}, viewport}) {
   const rectangle = toScreenRectangle(
@@ -29,6 +49,7 @@ function FaceOutline({placedFace: {face, offset, isUnfolded}, viewport}) {
         stroke={colors.wall}
         strokeWidth={face.kind === 'wall' ? 2.5 : 1.25}
       />
+      {face.kind === 'front' && <BoxingLabel {...rectangle} />}
       {isUnfolded && (
         <DrawingLabel
           x={rectangle.x + rectangle.width / 2}

@@ -12,8 +12,8 @@ import {fitViewport, toModelPoint, toScreenPoint} from '../common/viewport';
 import {fitRoomViewport} from '../room/roomViewport';
 
 const FACE_GAP_MM = 180;
-const WALL_PADDING_PX = {top: 44, right: 28, bottom: 48, left: 76};
-const FLOOR_PADDING_PX = {top: 44, right: 76, bottom: 76, left: 44};
+const WALL_PADDING_PX = {top: 48, right: 28, bottom: 48, left: 76};
+const FLOOR_PADDING_PX = {top: 48, right: 72, bottom: 72, left: 48};
 const NO_OFFSET = {x: 0, y: 0};
 
 /** An obstacle's sides and top cannot be seen straight on, so they are unfolded to the right of the wall. */
@@ -50,22 +50,23 @@ export function offsetBounds({minX, minY, maxX, maxY}, {x, y}) {
   return {minX: minX + x, minY: minY + y, maxX: maxX + x, maxY: maxY + y};
 }
 
-export function fitSheetViewport({design, wall, placedFaces}, size) {
-  if (!wall) {
-    return fitRoomViewport(
-      design.outline,
-      design.openings,
-      size,
-      FLOOR_PADDING_PX,
-    );
-  }
-  const corners = placedFaces
-    .map(({face, offset}) => offsetBounds(face.bounds, offset))
-    .flatMap(({minX, minY, maxX, maxY}) => [
-      {x: minX, y: -minY},
-      {x: maxX, y: -maxY},
-    ]);
-  return fitViewport(getBounds(corners), size, WALL_PADDING_PX);
+/** Returns the bounds of all faces in mm, with y down the screen. */
+export function getSheetBounds({placedFaces, ySign}) {
+  return getBounds(
+    placedFaces
+      .map(({face, offset}) => offsetBounds(face.bounds, offset))
+      .flatMap(({minX, minY, maxX, maxY}) => [
+        {x: minX, y: minY * ySign},
+        {x: maxX, y: maxY * ySign},
+      ]),
+  );
+}
+
+export function fitSheetViewport(sheet, size) {
+  const {outline, openings} = sheet.design;
+  return sheet.wall
+    ? fitViewport(getSheetBounds(sheet), size, WALL_PADDING_PX)
+    : fitRoomViewport(outline, openings, size, FLOOR_PADDING_PX);
 }
 
 export function toSheetScreenPoint(sheet, viewport, {x, y}) {

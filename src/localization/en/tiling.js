@@ -21,6 +21,7 @@ export default {
   cut: 'Cut',
   start: 'Start',
   faces: {side: 'Side', top: 'Top', underside: 'Under'},
+  boxing: 'Boxing',
   share: 'Share tiling plan',
   zoomIn: 'Zoom in',
   zoomToFit: 'Zoom to fit',
@@ -93,7 +94,8 @@ export default {
   floorShiftY: 'Move forward',
   useOnEveryWall: 'Use on every wall',
   usedOnEveryWall: name => `${name} is on every wall.`,
-  tileWetWalls: 'Full height around the shower and bath',
+  wetWallsTitle: 'Full height',
+  wetWallsSubtitle: 'around the shower and bath',
   tiledWetWalls: 'Tiled to the ceiling around the shower and bath.',
 
   thisSurface: wall => (wall ? 'This wall' : 'This floor'),
@@ -123,16 +125,16 @@ export default {
     {area, netAreaMm2, tileCount},
     {tileWidthMm, tileHeightMm},
   ) =>
-    `${formatArea(netAreaMm2, 3)} ÷ (${tileWidthMm + area.jointMm} × ${tileHeightMm + area.jointMm} mm) + ${area.wastePct}% → ${formatTiles(tileCount)}`,
+    `${formatArea(netAreaMm2, 3)} ÷ (${tileWidthMm + area.jointMm} × ${tileHeightMm + area.jointMm} mm) + ${area.wastePct}% = ${formatTiles(tileCount)}`,
   formatSheetWorking: ({area, netAreaMm2}) =>
     `${formatArea(netAreaMm2, 3)} + ${area.wastePct}%`,
   formatBoxWorking: ({tileCount, boxCount, product}) =>
-    `${formatTiles(tileCount)} ÷ ${product.tilesPerBox} → ${formatBoxes(boxCount)}`,
+    `${formatTiles(tileCount)} ÷ ${product.tilesPerBox} = ${formatBoxes(boxCount)}`,
   formatCostWorking: (quantity, unitPrice, total) =>
     `${quantity} × ${unitPrice} = ${total}`,
   boxes: 'Boxes',
   workingNote:
-    'Net area leaves out doors and windows and includes boxing. Sizes include one joint, and → rounds up.',
+    'Net area leaves out doors and windows and includes boxing. Tile sizes include one joint. Counts are rounded up.',
 
   tilingPlan: 'Tiling plan',
   sheetTitle: surfaceName => `Tiling plan: ${surfaceName}`,
