@@ -82,7 +82,7 @@ test('a shower room with out-of-square walls is designed by touch', async ({
   await addByDrag('Basin', 'Countertop basin', [0.64, 0.14]);
   await tapCard(app, 'Mirror', 'Round mirror');
   await app.tap('Close');
-  await addByDrag('WC', 'Wall-hung WC', [0.88, 0.75]);
+  await addByDrag('WC', 'Wall-hung WC', [0.89, 0.72]);
   await addByDrag('Radiator', 'Towel radiator', [0.02, 0.78]);
   await app.tap('Add a tap');
 

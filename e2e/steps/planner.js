@@ -16,6 +16,7 @@ export async function getFloorBox(app) {
     const lastBox = previousBox;
     previousBox = await floor.boundingBox();
     expect(previousBox).toEqual(lastBox);
+    expect(previousBox.width).toBeGreaterThan(1);
   }).toPass({intervals: [100]});
   return previousBox;
 }

@@ -2,6 +2,7 @@ import {useCallback, useMemo, useState} from 'react';
 import {Keyboard, StyleSheet, View} from 'react-native';
 import Animated, {useAnimatedRef} from 'react-native-reanimated';
 import {getNextSelectedId} from 'domain/placement/hitTest';
+import {useLayout} from 'hooks/useLayout';
 import {EmptyPlanPrompt} from './canvas/EmptyPlanPrompt';
 import {PlanCanvas} from './canvas/PlanCanvas';
 import {PlannerHint} from './canvas/PlannerHint';
@@ -13,6 +14,8 @@ import {useDragController} from './drag/useDragController';
 import {CatalogueDrawer} from './drawer/CatalogueDrawer';
 import {useDropActions} from './useDropActions';
 
+/** In a lower window, such as a phone on its side, the drawer is beside the canvas. */
+const MIN_STACKED_HEIGHT = 500;
 const UNMEASURED_SIZE = {width: 0, height: 0};
 
 /** The canvas over the catalogue drawer. They share one drag, whose overlay covers both. */
@@ -26,6 +29,7 @@ export function Workspace({
   onSelect,
   onSuggestLayout,
 }) {
+  const isShortWindow = useLayout().height < MIN_STACKED_HEIGHT;
   const canvasRef = useAnimatedRef();
   const [size, setSize] = useState(UNMEASURED_SIZE);
   const [category, setCategory] = useState('bath');
@@ -68,7 +72,7 @@ export function Workspace({
   }
 
   return (
-    <View style={styles.fill}>
+    <View style={[styles.fill, isShortWindow && styles.row]}>
       <Animated.View
         ref={canvasRef}
         testID="plan-canvas"
@@ -110,6 +114,7 @@ export function Workspace({
           drag={drag}
           canvasRef={canvasRef}
           isHidden={isDrawerHidden}
+          isBesideCanvas={isShortWindow}
           onChangeCategory={setCategory}
           onAdd={dropActions.addPlacement}
           onTile={dropActions.tileSurfaces}
@@ -120,4 +125,7 @@ export function Workspace({
   );
 }
 
-const styles = StyleSheet.create({fill: {flex: 1}});
+const styles = StyleSheet.create({
+  fill: {flex: 1},
+  row: {flexDirection: 'row'},
+});

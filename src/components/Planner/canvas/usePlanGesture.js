@@ -22,7 +22,8 @@ export function usePlanGesture({
   onTapItems,
 }) {
   const lastPoint = useSharedValue({x: 0, y: 0});
-  const lastFocus = useSharedValue({x: 0, y: 0});
+  // Null unless a pinch is in progress.
+  const lastFocus = useSharedValue(null);
 
   return useMemo(() => {
     const {scene, session, liveViewport, beginItemDrag, updateDrag, endDrag} =
@@ -79,13 +80,16 @@ export function usePlanGesture({
           updateDrag({x, y}, true);
           return;
         }
-        liveViewport.set(
-          panViewport(
-            liveViewport.get(),
-            subtractVectors({x, y}, lastPoint.get()),
-            limits,
-          ),
-        );
+        // On iOS a pan continues under a pinch, which already moves the plan.
+        if (lastFocus.get() === null) {
+          liveViewport.set(
+            panViewport(
+              liveViewport.get(),
+              subtractVectors({x, y}, lastPoint.get()),
+              limits,
+            ),
+          );
+        }
         lastPoint.set({x, y});
       })
       .onEnd((_event, isSuccessful) => {
@@ -122,6 +126,7 @@ export function usePlanGesture({
       })
       .onEnd(() => {
         'worklet';
+        lastFocus.set(null);
         scheduleOnRN(commitViewport, liveViewport.get());
       });
 

@@ -1,4 +1,4 @@
-import {useCallback, useEffect, useMemo, useState} from 'react';
+import {useCallback, useLayoutEffect, useMemo, useRef, useState} from 'react';
 import {useSharedValue, withTiming} from 'react-native-reanimated';
 import {fitRoomViewport} from 'drawings/room/roomViewport';
 import {MOTION_DURATION_MS} from 'theme';
@@ -6,7 +6,7 @@ import {getViewportLimits, zoomViewport} from './viewportMath';
 
 const ZOOM_STEP = 1.5;
 const MIN_WIDE_CANVAS_PX = 600;
-const WIDE_PADDING = {top: 64, right: 76, bottom: 56, left: 76};
+const WIDE_PADDING = {top: 64, right: 76, bottom: 64, left: 76};
 const NARROW_PADDING = {top: 44, right: 40, bottom: 40, left: 40};
 
 /**
@@ -35,11 +35,17 @@ export function usePlanViewport({outline, openings}, size) {
   const liveViewport = useSharedValue(viewport);
 
   const {scale, offsetX, offsetY} = viewport;
-  useEffect(() => {
+  const isMeasured = size.width > 0;
+  const wasMeasuredRef = useRef(false);
+  useLayoutEffect(() => {
+    const target = {scale, offsetX, offsetY};
     liveViewport.set(
-      withTiming({scale, offsetX, offsetY}, {duration: MOTION_DURATION_MS}),
+      wasMeasuredRef.current
+        ? withTiming(target, {duration: MOTION_DURATION_MS})
+        : target,
     );
-  }, [liveViewport, scale, offsetX, offsetY]);
+    wasMeasuredRef.current = isMeasured;
+  }, [liveViewport, scale, offsetX, offsetY, isMeasured]);
 
   const commitViewport = useCallback(
     nextViewport => setUserView({viewport: nextViewport, size}),

@@ -51,6 +51,7 @@ export const CatalogueDrawer = memo(function CatalogueDrawerView({
   drag,
   canvasRef,
   isHidden,
+  isBesideCanvas,
   onChangeCategory,
   onAdd,
   onTile,
@@ -94,7 +95,11 @@ export const CatalogueDrawer = memo(function CatalogueDrawerView({
   return (
     <View
       testID="catalogue-drawer"
-      style={[styles.drawer, isHidden && styles.hidden]}>
+      style={[
+        styles.drawer,
+        isBesideCanvas && styles.sideDrawer,
+        isHidden && styles.hidden,
+      ]}>
       {query === null ? (
         <View style={styles.header}>
           <IconButton

@@ -1,6 +1,6 @@
 import {StyleSheet} from 'react-native';
 import {COMPACT_CARD_SIZE} from 'components/ProductCard/ProductCard';
-import {colors, spacing} from 'theme';
+import {colors, sizes, spacing} from 'theme';
 
 export const CARD_GAP = spacing.md;
 export const LIST_PADDING = spacing.lg;
@@ -21,6 +21,7 @@ export const styles = StyleSheet.create({
     paddingLeft: LIST_PADDING,
   },
   searchHeader: {paddingRight: LIST_PADDING},
+  sideDrawer: {width: sizes.panel, paddingVertical: spacing.xs},
   hidden: {display: 'none'},
   fill: {flex: 1},
   chipRow: {flexShrink: 1},

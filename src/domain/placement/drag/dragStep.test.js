@@ -66,6 +66,16 @@ test('an item slides into a corner without turning to the other wall', () => {
   expect(item.placement).toMatchObject({xMm: 0, rotation: 0});
 });
 
+test('an item that passes one wall on its way to another turns to the second', () => {
+  const {item} = dragNewItem(
+    buildGenericDesign(),
+    'wcWallHung',
+    {x: 1500, y: 1800},
+    {x: 2130, y: 1480},
+  );
+  expect(item.placement.rotation).toBe(90);
+});
+
 test('a tray fits into each corner of an out-of-square room', () => {
   const design = buildGenericDesign(OUT_OF_SQUARE);
   const refusals = design.outline.walls.map(

@@ -114,7 +114,7 @@ function findTrackIndex(
     // The current track is preferred, so that an item can slide into a corner without turning.
     const cost =
       index === previousTrackIndex
-        ? Math.min(distanceMm, Math.max(gapMm, 0) + TURN_DISTANCE_MM)
+        ? Math.min(distanceMm, 2 * Math.max(gapMm, 0) + TURN_DISTANCE_MM)
         : distanceMm;
     if (y >= 0 && gapMm < reachMm && cost < best.cost) {
       best = {index, cost};
