@@ -96,7 +96,10 @@ function Cell({field, hasUnitColumn, ...rowProps}) {
 
 function StackedCells(rowProps) {
   const {line, detail, formatPrice} = rowProps;
-  const quantityText = strings.parts.formatQuantity(line.quantity, line.unit);
+  const quantityText =
+    line.unit === 'each' && line.unitPrice !== null
+      ? line.quantity
+      : strings.parts.formatQuantity(line.quantity, line.unit);
   const priceText =
     line.unitPrice === null
       ? `${quantityText} · ${formatPrice(null)}`

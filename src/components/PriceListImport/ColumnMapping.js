@@ -5,6 +5,7 @@ import {Card} from 'common/Card/Card';
 import {Notice} from 'common/Notice/Notice';
 import {SelectField} from 'common/SelectField/SelectField';
 import {Text} from 'common/Text/Text';
+import {useLayout} from 'hooks/useLayout';
 import strings from 'localization/en';
 import {assignColumn} from './importRequest';
 import {styles} from './styles';
@@ -23,10 +24,11 @@ function FileColumn({
   columns,
   onChange,
 }) {
+  const {isPhone} = useLayout();
   const field =
     Object.keys(columns).find(name => columns[name] === index) ?? '';
   return (
-    <View style={styles.fileColumn}>
+    <View style={[styles.fileColumn, isPhone && styles.phoneFileColumn]}>
       <SelectField
         label={heading || labels.unnamed(index + 1)}
         options={FIELD_OPTIONS}

@@ -1,4 +1,5 @@
 import {useMemo, useState} from 'react';
+import {Keyboard} from 'react-native';
 import {useSelector} from 'react-redux';
 import {Button} from 'common/Button/Button';
 import {LoadingState} from 'common/LoadingState/LoadingState';
@@ -26,12 +27,13 @@ function mergeOptions(detectedOptions, choices) {
   return {...detectedOptions, ...Object.fromEntries(chosenEntries)};
 }
 
-function ImportButton({request, counts, blocker, disabled, onImported}) {
+function useImport(request, onImported) {
   const api = useApi();
   const [isImporting, setIsImporting] = useState(false);
   const [error, setError] = useState(null);
 
   async function importProducts() {
+    Keyboard.dismiss();
     setError(null);
     setIsImporting(true);
     try {
@@ -42,6 +44,17 @@ function ImportButton({request, counts, blocker, disabled, onImported}) {
     }
   }
 
+  return {isImporting, error, importProducts};
+}
+
+function ImportButton({
+  isImporting,
+  error,
+  importProducts,
+  counts,
+  blocker,
+  disabled,
+}) {
   return (
     <>
       {error && <Notice tone="error" message={describeImportError(error)} />}
@@ -76,6 +89,8 @@ export function ReviewImport({upload, canImport, onChooseFile, onImported}) {
     request,
     canImport,
   );
+  // Held here, because the panel remounts its footer when the keyboard opens or closes.
+  const importState = useImport(request, onImported);
   const updateChoices = fields =>
     setChoices(previous => ({...previous, ...fields}));
 
@@ -105,11 +120,10 @@ export function ReviewImport({upload, canImport, onChooseFile, onImported}) {
         />
       )}
       <ImportButton
-        request={request}
+        {...importState}
         counts={preview.counts}
         blocker={findImportBlocker(preview, options)}
         disabled={!isCurrent || !canImport}
-        onImported={onImported}
       />
     </>
   );

@@ -29,6 +29,7 @@ export const styles = StyleSheet.create({
     padding: spacing.lg,
   },
   fileColumn: {width: 146, gap: spacing.xs},
+  phoneFileColumn: {width: '48%'},
   sample: {paddingHorizontal: spacing.md},
   listHeader: {gap: spacing.xl, paddingBottom: spacing.md},
   listNote: {padding: spacing.xl},

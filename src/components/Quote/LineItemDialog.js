@@ -179,13 +179,13 @@ export function LineItemDialog({projectId, lineItem, isNew, onClose}) {
           autoCapitalize="none"
           disabled={isCatalogueLine}
         />
-        <PriceField
-          control={control}
-          name="unitPrice"
-          label={labels.unitPrice}
-          disabled={isPriceDerived}
-        />
       </FieldRow>
+      <PriceField
+        control={control}
+        name="unitPrice"
+        label={labels.unitPrice}
+        disabled={isPriceDerived}
+      />
       <LineTotalRow control={control} />
     </FormDialog>
   );

@@ -18,6 +18,7 @@ import {AmountRow} from './AmountRow';
 import {OrderCheckDialog} from './OrderCheckDialog';
 import {DesktopNotice, QuoteNotices} from './QuoteNotices';
 import {QuoteBreakdown} from './QuoteBreakdown';
+import {styles} from './styles';
 import {usePercentageInput} from './usePercentageInput';
 import {useQuoteEditing} from './useQuoteEditing';
 
@@ -34,12 +35,14 @@ function StatusButtons({status, canIssue, onSetStatus, onFinalise}) {
           label={labels.markQuoted}
           disabled={!canIssue}
           onPress={() => onSetStatus('quoted')}
+          style={styles.statusButton}
         />
       ) : (
         <Button
           variant="secondary"
           label={labels.reopen}
           onPress={() => onSetStatus('draft')}
+          style={styles.statusButton}
         />
       )}
       {status !== 'finalised' && (
@@ -129,6 +132,7 @@ export function QuoteSummary({projectId}) {
           statusButtons
         )
       }>
+      {!hasSidePanel && status === 'finalised' && desktopNotice}
       <QuoteBreakdown
         projectId={projectId}
         discountInput={discountInput}
@@ -144,7 +148,7 @@ export function QuoteSummary({projectId}) {
         projectId={projectId}
         onReview={() => setCheckPurpose('review')}
       />
-      {!hasSidePanel && desktopNotice}
+      {!hasSidePanel && status !== 'finalised' && desktopNotice}
       {checkPurpose && (
         <OrderCheckDialog
           projectId={projectId}

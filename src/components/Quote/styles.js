@@ -5,6 +5,7 @@ const TOP_RULE = {borderTopWidth: 1, borderTopColor: colors.divider};
 
 export const styles = StyleSheet.create({
   fill: {flex: 1},
+  statusButton: {flexGrow: 1},
   tabs: {width: 340},
   tableNote: {...TOP_RULE, padding: spacing.lg},
   addButtons: {
