@@ -16,7 +16,7 @@ const scaleVector = (vector, factor) => vector.map(value => value * factor);
 
 /** A matt dielectric reflects `albedo`, and its coat 4% of the rest. */
 function buildMaterial({
-  albedo = 1,
+  albedo = 0.9,
   kind = 'opaque',
   roughness = 1,
   metalness = 0,
@@ -61,7 +61,6 @@ function buildDescription(parts, lights) {
     })),
     materials: parts.map(buildMaterial),
     lights: lights.map(buildLight),
-    exposure: 1,
   };
 }
 

@@ -1,8 +1,7 @@
 import {
   Box2,
-  DataTexture,
+  CanvasTexture,
   Matrix3,
-  SRGBColorSpace,
   ShaderChunk,
   Vector2,
   Vector3,
@@ -87,17 +86,13 @@ export function bakeMaterial(
   function bakeMap(name) {
     gpu.setUniforms({mapIndex: MAP_NAMES.indexOf(name)});
     gpu.draw(bakePass, target);
-    const texture = new DataTexture(
-      gpu.readBytes(target),
+    const pixels = new ImageData(
+      new Uint8ClampedArray(gpu.readBytes(target)),
       size.width,
-      size.height,
     );
-    return [
-      name,
-      name === 'map' || name === 'emissiveMap'
-        ? Object.assign(texture, {colorSpace: SRGBColorSpace})
-        : texture,
-    ];
+    const canvas = new OffscreenCanvas(size.width, size.height);
+    canvas.getContext('2d').putImageData(pixels, 0, 0);
+    return [name, Object.assign(new CanvasTexture(canvas), {flipY: false})];
   }
 
   const surfaceMapNames = material.pattern.tiles

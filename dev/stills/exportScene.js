@@ -1,11 +1,10 @@
 import {fromByteArray} from 'base64-js';
 import {
-  CircleGeometry,
   Color,
   Matrix4,
   Mesh,
   MeshStandardMaterial,
-  PlaneGeometry,
+  Object3D,
   Scene,
   Vector2,
   Vector3,
@@ -22,8 +21,6 @@ import {
 } from './bakeMaterial';
 import {buildScene} from './traceDesign';
 
-const DISC_SEGMENT_COUNT = 64;
-
 function createMaterial({name, kind, colour, roughness, metalness}, maps) {
   return new MeshStandardMaterial({
     ...maps,
@@ -31,8 +28,6 @@ function createMaterial({name, kind, colour, roughness, metalness}, maps) {
     color: maps.map ? 0xffffff : new Color(...colour),
     roughness: maps.roughnessMap ? 1 : roughness,
     metalness,
-    // glTF has one texture for both, and the exporter cannot merge data textures.
-    metalnessMap: maps.roughnessMap ?? null,
     emissive: maps.emissiveMap ? 0xffffff : 0,
     emissiveIntensity: maps.emissiveMap ? EMISSION_RANGE : 1,
     transparent: kind === 'glass',
@@ -54,7 +49,8 @@ function createMesh({geometry, matrix}, material, uvBounds) {
   return new Mesh(worldGeometry, material);
 }
 
-function createLightMesh({
+/** glTF has no area light, so each is an empty node that shines along its -y axis. */
+function createLightNode({
   shape,
   position,
   normal,
@@ -63,25 +59,17 @@ function createLightMesh({
   radiance,
   beamExponent,
 }) {
-  const [u, v, n] = [halfU, halfV, normal].map(
-    vector => new Vector3(...vector),
+  const node = new Object3D();
+  const xAxis = new Vector3(...halfU).normalize();
+  const yAxis = new Vector3(...normal).negate();
+  node.applyMatrix4(
+    new Matrix4()
+      .makeBasis(xAxis, yAxis, xAxis.clone().cross(yAxis))
+      .setPosition(...position),
   );
-  // A right-handed frame keeps the front face on the lit side.
-  v.multiplyScalar(Math.sign(u.clone().cross(v).dot(n)));
-  const geometry =
-    shape === 'disc'
-      ? new CircleGeometry(1, DISC_SEGMENT_COUNT)
-      : new PlaneGeometry(2, 2);
-  geometry.applyMatrix4(
-    new Matrix4().makeBasis(u, v, n).setPosition(...position),
-  );
-  return new Mesh(
-    geometry,
-    new MeshStandardMaterial({
-      name: 'light',
-      userData: {kind: 'light', radiance, beamExponent},
-    }),
-  );
+  const size = [halfU, halfV].map(vector => 2 * Math.hypot(...vector));
+  node.userData = {shape, size, radiance, beamExponent};
+  return node;
 }
 
 /**
@@ -114,7 +102,7 @@ export async function exportScene(sceneOptions) {
       ...meshes.map(mesh => createMesh(mesh, standardMaterial, uvBounds)),
     );
   });
-  scene.add(...description.lights.map(createLightMesh));
+  scene.add(...description.lights.map(createLightNode));
   await graphics.destroyContext(gpu.gl);
 
   const bytes = await new GLTFExporter().parseAsync(scene, {binary: true});

@@ -33,7 +33,7 @@ export async function measureRadiance({sceneName, ...parameters}) {
     graphics,
     waitForTurn: async () => 0,
   });
-  tracer.gpu.setUniforms({exposure: [1, 1, 1]});
+  tracer.gpu.setUniforms({exposure: 1});
   await tracer.cache.refineTo(FINAL_STEP_COUNT);
   const frame = await createFrame(tracer, PLAN);
   while (frame.sampleCounts.lighting < PLAN.lightingSampleCount) {

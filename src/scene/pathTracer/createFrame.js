@@ -79,7 +79,7 @@ export async function createFrame({gpu, scheduler, passes}, plan) {
     gpu.setUniforms({denoisedIllumination: source});
   }
 
-  async function readMeter() {
+  function readMeter() {
     const target = gpu.allocateTarget(METER_SIZE, BYTE_FORMAT);
     gpu.draw(passes.meter, target);
     return gpu.readBytes(target);

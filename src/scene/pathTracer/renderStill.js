@@ -1,5 +1,5 @@
 /* global performance */
-import {calculateExposure, decodeMeter} from './calculateExposure';
+import {calculateExposure} from './calculateExposure';
 import {createFrame} from './createFrame';
 import {DRAFT_STEP_COUNT, FINAL_STEP_COUNT} from './createIlluminationCache';
 import {createTracer} from './createTracer';
@@ -19,11 +19,8 @@ async function addLighting(frame, sampleCount, onSample) {
   }
 }
 
-async function meterExposure({gpu}, frame, description) {
-  const exposure = calculateExposure(
-    decodeMeter(await frame.readMeter()),
-    description,
-  );
+function meterExposure({gpu}, frame, description) {
+  const exposure = calculateExposure(frame.readMeter(), description.lighting);
   gpu.setUniforms({exposure});
   return exposure;
 }
@@ -34,7 +31,7 @@ async function renderDraft({tracer, description, limits, publishPicture}) {
   await cache.refineTo(DRAFT_STEP_COUNT);
   const frame = await createFrame(tracer, planDraft(limits));
   await addLighting(frame, frame.plan.lightingSampleCount);
-  await meterExposure(tracer, frame, description);
+  meterExposure(tracer, frame, description);
   while (frame.sampleCounts.shading < frame.plan.shadingSampleCount) {
     await frame.addShadingSample();
   }
@@ -92,7 +89,7 @@ async function renderFinal(
       getRequiredLightingCount(plan, sampleCounts.shading),
       reportProgress,
     );
-    exposure ??= await meterExposure(tracer, frame, description);
+    exposure ??= meterExposure(tracer, frame, description);
     await frame.addShadingSample();
     reportProgress();
   }

@@ -6,8 +6,7 @@ const UP = new Vector3(0, 1, 0);
 
 const getLength = vector => Math.hypot(...vector);
 
-/** Radiance is multiplied by the scene's exposure, to suit half floats. */
-export function getLightUniforms({lights, exposure}) {
+export function getLightUniforms({lights}) {
   const values = new Float32Array(MAX_LIGHT_COUNT * VECTORS_PER_LIGHT * 4);
   lights.forEach((light, index) => {
     const isDisc = light.shape === 'disc';
@@ -16,13 +15,13 @@ export function getLightUniforms({lights, exposure}) {
     const vectors = [
       [...light.position, area],
       [...light.normal, light.beamExponent],
-      [...light.radiance.map(value => value * exposure), Number(isDisc)],
+      [...light.radiance, Number(isDisc)],
       [...light.halfU, 0],
       [...light.halfV, 0],
     ];
     values.set(vectors.flat(), index * VECTORS_PER_LIGHT * 4);
   });
-  return {lights: values, lightCount: lights.length, emissionScale: exposure};
+  return {lights: values, lightCount: lights.length};
 }
 
 export function getGeometryUniforms(geometry) {

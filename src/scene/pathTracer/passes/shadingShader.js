@@ -13,8 +13,7 @@ uniform usampler2D guidePoints;
 uniform sampler2D denoisedIllumination;
 uniform sampler2D illuminationGradients;
 uniform float viewHeight;
-uniform vec3 exposure;
-uniform float emissionScale;
+uniform float exposure;
 
 // The alpha channels guide the reflection filter: roughness, and a number that
 // changes with the normal and the material.
@@ -100,7 +99,7 @@ void main() {
   float coat = getCoatAlbedo(dot(lobe.normal, view), surface.roughness);
   vec3 albedo = surface.albedo * (1.0 - surface.metalness) * (1.0 - coat) + (isGlossy ? 0.0 : coat);
   vec3 illumination = interpolateIllumination(pixel, point, surface.normal, pixelSize * ${LIGHTING_SCALE}.0);
-  vec3 colour = isEmissive ? surface.emission * emissionScale : albedo * illumination * exposure;
+  vec3 colour = (isEmissive ? surface.emission : albedo * illumination) * exposure;
 
   vec3 reflection = vec3(0.0);
   if (isGlossy) {
