@@ -7,6 +7,7 @@ import {
   launchStore,
   TEST_USER,
 } from '../../../dev/testing/createSignedInStore';
+import {pressButton} from '../../../dev/testing/pressButton';
 import {renderScreen} from '../../../dev/testing/renderScreen';
 import {stubApi} from '../../../dev/testing/stubApi';
 import {PasswordResetScreen} from './PasswordResetScreen';
@@ -32,18 +33,16 @@ async function renderReset({
   return {store, requests};
 }
 
-function submitNewPassword(code, password) {
+async function submitNewPassword(code, password) {
   fireEvent.changeText(screen.getByLabelText('Code'), code);
   fireEvent.changeText(screen.getByLabelText('New password'), password);
-  fireEvent.press(
-    screen.getByRole('button', {name: 'Save password and sign in'}),
-  );
+  await pressButton('Save password and sign in');
 }
 
 test('sending a code does not say whether the account exists', async () => {
   await renderReset({isNewAccount: false});
 
-  fireEvent.press(screen.getByRole('button', {name: 'Send code'}));
+  await pressButton('Send code');
 
   expect(
     await screen.findByText(/If sam@example.com has an account/),
@@ -53,7 +52,7 @@ test('sending a code does not say whether the account exists', async () => {
 test('a new account sets its password with a pasted code, without requesting another', async () => {
   const {store, requests} = await renderReset({isNewAccount: true});
 
-  submitNewPassword('1234 5678 ', 'a long password');
+  await submitNewPassword('1234 5678 ', 'a long password');
 
   await waitFor(() => expect(selectUser(store.getState())).toEqual(TEST_USER));
   expect(requests).toMatchObject([
@@ -64,7 +63,7 @@ test('a new account sets its password with a pasted code, without requesting ano
 test('a short password uses up no attempt at the code', async () => {
   const {requests} = await renderReset({isNewAccount: true});
 
-  submitNewPassword('12345678', 'short');
+  await submitNewPassword('12345678', 'short');
 
   expect(
     await screen.findByText('Use at least 10 characters.'),
@@ -78,7 +77,7 @@ test('a wrong code is explained beside its field', async () => {
     confirmation: {status: 400, data: {code: 'invalidResetCode'}},
   });
 
-  submitNewPassword('12345678', 'a long password');
+  await submitNewPassword('12345678', 'a long password');
 
   expect(
     await screen.findByText(/That code is wrong or has run out/),

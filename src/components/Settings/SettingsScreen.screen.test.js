@@ -13,6 +13,7 @@ import {expireToken} from 'store/session/slice';
 import {selectPendingCount, selectPendingVersions} from 'store/sync/selectors';
 import {createProjectStore} from '../../../dev/testing/createProjectStore';
 import {buildSessionResponse} from '../../../dev/testing/createSignedInStore';
+import {pressButton} from '../../../dev/testing/pressButton';
 import {renderScreen} from '../../../dev/testing/renderScreen';
 import {stubApi} from '../../../dev/testing/stubApi';
 import {SettingsScreen} from './SettingsScreen';
@@ -39,13 +40,6 @@ async function typeText(label, text) {
     fireEvent.changeText(screen.getByLabelText(label), text),
   );
   await act(async () => fireEvent(screen.getByLabelText(label), 'blur'));
-}
-
-/** Presses the last button called `name`, which is the dialog's while one is open. */
-function pressButton(name) {
-  return act(async () =>
-    fireEvent.press(screen.getAllByRole('button', {name}).at(-1)),
-  );
 }
 
 describe('fields', () => {
@@ -147,10 +141,11 @@ test('a failed device write is shown until a retry succeeds', async () => {
 });
 
 test('an expired token is replaced by entering the password, and pending work stays', async () => {
-  const {store, select, editBath} = await renderSettings();
+  const {store, services, select, editBath} = await renderSettings();
   await act(async () => {
     editBath({xMm: 100});
     store.dispatch(expireToken(select(selectToken)));
+    services.network.setIsOnline(true);
   });
 
   await pressButton('Enter password');

@@ -7,6 +7,7 @@ import {
   launchStore,
   TEST_USER,
 } from '../../../dev/testing/createSignedInStore';
+import {pressButton} from '../../../dev/testing/pressButton';
 import {renderScreen} from '../../../dev/testing/renderScreen';
 import {stubApi} from '../../../dev/testing/stubApi';
 import {SignInScreen} from './SignInScreen';
@@ -24,10 +25,10 @@ async function renderSignIn(handleSignIn) {
   return {store, requests, ...navigation};
 }
 
-function submitCredentials(email, password) {
+async function submitCredentials(email, password) {
   fireEvent.changeText(screen.getByLabelText('E-mail'), email);
   fireEvent.changeText(screen.getByLabelText('Password'), password);
-  fireEvent.press(screen.getByRole('button', {name: 'Sign in'}));
+  await pressButton('Sign in');
 }
 
 test('signing in opens the account, and trims the address but not the password', async () => {
@@ -35,7 +36,7 @@ test('signing in opens the account, and trims the address but not the password',
     data: buildSessionResponse(),
   }));
 
-  submitCredentials(' sam@example.com ', ' secret ');
+  await submitCredentials(' sam@example.com ', ' secret ');
 
   await waitFor(() => expect(selectUser(store.getState())).toEqual(TEST_USER));
   expect(requests[0].body).toEqual({
@@ -47,7 +48,7 @@ test('signing in opens the account, and trims the address but not the password',
 test('empty fields show their errors and send nothing', async () => {
   const {requests} = await renderSignIn();
 
-  submitCredentials('', '');
+  await submitCredentials('', '');
 
   expect(
     await screen.findByText('Enter your e-mail address.'),
@@ -74,7 +75,7 @@ test.each([
   async (description, response, expectedText) => {
     await renderSignIn(() => response);
 
-    submitCredentials('sam@example.com', 'secret');
+    await submitCredentials('sam@example.com', 'secret');
 
     expect(await screen.findByText(expectedText)).toBeOnTheScreen();
     expect(screen.getByLabelText('Password')).toHaveDisplayValue('secret');
@@ -83,10 +84,10 @@ test.each([
 
 test('a second attempt is sent after a timeout', async () => {
   const {requests} = await renderSignIn(() => ({isTimeout: true}));
-  submitCredentials('sam@example.com', 'secret');
+  await submitCredentials('sam@example.com', 'secret');
   await screen.findByText(/too long to answer/);
 
-  fireEvent.press(screen.getByRole('button', {name: 'Sign in'}));
+  await pressButton('Sign in');
 
   await waitFor(() => expect(requests).toHaveLength(2));
 });
@@ -95,7 +96,7 @@ test('the password reset receives the typed address', async () => {
   const {getCurrentRoute} = await renderSignIn();
   fireEvent.changeText(screen.getByLabelText('E-mail'), 'sam@example.com');
 
-  fireEvent.press(screen.getByRole('button', {name: 'Forgot your password?'}));
+  await pressButton('Forgot your password?');
 
   expect(getCurrentRoute()).toMatchObject({
     name: ROUTES.PASSWORD_RESET,

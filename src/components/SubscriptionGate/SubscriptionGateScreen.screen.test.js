@@ -1,9 +1,10 @@
-import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {act, screen, waitFor} from '@testing-library/react-native';
 import {ROUTES} from 'navigation/routes';
 import {saveSession} from 'store/persistence/deviceStorage';
 import {selectSessionPhase} from 'store/session/selectors';
 import {createFakeServices} from '../../../dev/fakes/createFakeServices';
 import {launchStore, TEST_USER} from '../../../dev/testing/createSignedInStore';
+import {pressButton} from '../../../dev/testing/pressButton';
 import {renderScreen} from '../../../dev/testing/renderScreen';
 import {stubApi} from '../../../dev/testing/stubApi';
 import {SubscriptionGateScreen} from './SubscriptionGateScreen';
@@ -32,10 +33,6 @@ async function renderGate({
     subscription: services.subscription,
     getPhase: () => selectSessionPhase(store.getState()),
   };
-}
-
-function pressButton(name) {
-  return act(async () => fireEvent.press(screen.getByRole('button', {name})));
 }
 
 test('an ended subscription shows its date and says that projects are kept', async () => {
