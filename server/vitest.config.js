@@ -3,6 +3,8 @@ import {defineConfig} from 'vitest/config';
 export default defineConfig({
   test: {
     globalSetup: 'test/support/globalSetup.js',
+    // Tests mock no module, so the files of one worker can share their imports.
+    isolate: false,
     testTimeout: 60_000,
     hookTimeout: 60_000,
     expect: {poll: {timeout: 20_000}},

@@ -2,6 +2,7 @@ import {execFileSync} from 'node:child_process';
 import {readFileSync} from 'node:fs';
 import path from 'node:path';
 import {describe, expect, test} from 'vitest';
+import {createMailer} from '../src/accounts/mailer.js';
 import {loadConfig} from '../src/index.js';
 import {runScript} from './support/commands.js';
 import {createHttpClient, useTestServer} from './support/testServer.js';
@@ -59,6 +60,13 @@ describe('production', () => {
       .get('/me')
       .ca(readFileSync(certFile))
       .expect(401);
+  });
+
+  test('sends no mail to an SMTP server without TLS', async () => {
+    const mailer = createMailer({...server.config, isProduction: true});
+    await expect(
+      mailer.sendMail({to: 'owner@example.com', text: 'code'}),
+    ).rejects.toMatchObject({code: 'ETLS'});
   });
 
   test('sends HSTS', async () => {

@@ -3,11 +3,14 @@
  * `{rowNumber, cells}`, where `cells` has no trailing empty cell.
  */
 
+// Well over every field's limit. It bounds the time that a pattern spends on a cell.
+const MAXIMUM_CELL_LENGTH = 1000;
+
 // Soft hyphen, zero-width space, direction marks, word joiner and byte-order mark.
 const INVISIBLE_CHARACTERS = /[\u00ad\u200b\u200e\u200f\u2060\ufeff]/g;
 
 function cleanCell(value) {
-  if (typeof value === 'number') {
+  if (Number.isFinite(value)) {
     // Spreadsheets show 15 digits, which hides the binary error of a formula.
     return Number(value.toPrecision(15));
   }
@@ -15,6 +18,7 @@ function cleanCell(value) {
     return value.toJSON() ?? '';
   }
   const text = String(value ?? '')
+    .slice(0, MAXIMUM_CELL_LENGTH)
     .replace(INVISIBLE_CHARACTERS, '')
     .replace(/[\s\p{Cc}]+/gu, ' ')
     .trim()

@@ -1,51 +1,52 @@
-const AXES = ['width', 'depth', 'height'];
 const MAXIMUM_TILE_THICKNESS_MM = 30;
 
-/** Every ordered choice of `count` axes, the written order first. */
-function listAxisOrders(axes, count) {
-  if (count === 0 || axes.length === 0) {
-    return [[]];
-  }
-  return axes.flatMap(axis =>
-    listAxisOrders(
-      axes.filter(other => other !== axis),
-      count - 1,
-    ).map(rest => [axis, ...rest]),
-  );
-}
+// The conventional order is first, and wins a tie.
+const AXIS_ORDERS = [
+  ['width', 'depth', 'height'],
+  ['width', 'height', 'depth'],
+  ['height', 'width', 'depth'],
+  ['height', 'depth', 'width'],
+  ['depth', 'width', 'height'],
+  ['depth', 'height', 'width'],
+];
 
 /**
  * Assigns measurements to axes. Suppliers write unlabelled sizes in any order
  * (a radiator as height x width, a bath as length x width), so those take the
- * axes that best fit the proportions of `shape`.
+ * axes that best fit the proportions of `shape`. A single number is the width.
  *
  * @returns {{width?: number, depth?: number, height?: number}} In millimetres.
  */
 export function assignFixtureAxes(measurements, shape) {
-  const dimensions = Object.fromEntries(
-    measurements
-      .filter(({axis}) => axis)
-      .map(({axis, lengthMm}) => [axis, lengthMm]),
-  );
-  const lengthsMm = measurements
-    .filter(({axis}) => !axis)
-    .map(({lengthMm}) => lengthMm);
-  const getMisfit = order =>
-    shape
-      ? order.reduce(
-          (sum, axis, index) =>
-            sum + Math.log(lengthsMm[index] / shape[`${axis}Mm`]) ** 2,
-          0,
-        )
-      : 0;
+  const dimensions = {};
+  const lengthsMm = [];
+  for (const {axis, lengthMm} of measurements) {
+    if (axis) {
+      dimensions[axis] = lengthMm;
+    } else {
+      lengthsMm.push(lengthMm);
+    }
+  }
 
-  const freeAxes = AXES.filter(axis => !(axis in dimensions));
-  const orders = listAxisOrders(freeAxes, lengthsMm.length);
-  // A single number, as in a 600 vanity, is the width.
-  const [bestOrder] =
-    lengthsMm.length > 1
-      ? orders.toSorted((a, b) => getMisfit(a) - getMisfit(b))
-      : orders;
+  const orders = AXIS_ORDERS.map(order =>
+    order.filter(axis => !dimensions[axis]).slice(0, lengthsMm.length),
+  );
+  let [bestOrder] = orders;
+  if (shape && lengthsMm.length > 1) {
+    const shapeSize = {
+      width: shape.widthMm,
+      depth: shape.depthMm,
+      height: shape.heightMm,
+    };
+    const squaredErrors = orders.map(order =>
+      order.reduce(
+        (sum, axis, index) =>
+          sum + Math.log(lengthsMm[index] / shapeSize[axis]) ** 2,
+        0,
+      ),
+    );
+    bestOrder = orders[squaredErrors.indexOf(Math.min(...squaredErrors))];
+  }
   bestOrder.forEach((axis, index) => {
     dimensions[axis] = lengthsMm[index];
   });

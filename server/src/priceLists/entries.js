@@ -81,23 +81,24 @@ export function readEntry(row, layout, sectionLabel) {
   if (row.cells.length > layout.expectedCellCount) {
     throw new RowError('extraCells', row.cells.at(-1));
   }
-  const identity = readIdentity(row, layout);
-  const priceUnit = parsePriceUnit(getCell('unit'));
+  const {code, name, supplier} = readIdentity(row, layout);
+  // "Price per m²" describes the price, whatever unit the product is sold in.
+  const priceUnit = layout.headingPriceUnit ?? parsePriceUnit(getCell('unit'));
   const tilesPerBoxCell = getCell('tilesPerBox');
   return {
-    ...identity,
     rowNumber: row.rowNumber,
+    code,
+    name,
+    supplier,
     label: String(getCell('category')),
     sectionLabel,
     priceCell: getCell('price'),
     price: parsePrice(getCell('price'), layout.decimalSeparator),
     cost: parsePrice(getCell('costPrice'), layout.decimalSeparator),
-    // "Price per m²" describes the price, whatever unit the product is sold in.
-    priceUnit: layout.headingPriceUnit ?? priceUnit,
+    priceUnit,
     tilesPerBoxCell,
     hasTileColumns:
-      (layout.hasTileHeading && tilesPerBoxCell !== '') ||
-      (layout.headingPriceUnit ?? priceUnit) === 'm²',
+      priceUnit === 'm²' || (layout.hasTileHeading && tilesPerBoxCell !== ''),
     sizeCells: Object.fromEntries(
       SIZE_FIELDS.map(field => [field, getCell(field)]),
     ),

@@ -165,7 +165,8 @@ export function planImport(
       );
       if (result) {
         plan[getAction(result.product, existingProduct)].push({
-          ...result,
+          product: result.product,
+          notes: result.notes,
           existingProduct,
           rowNumber: entry.rowNumber,
           label: entry.label,

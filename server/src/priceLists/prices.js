@@ -17,10 +17,10 @@ const UNIT_PATTERNS = [
 const OTHER_WORDS_FOR_EACH =
   /^(1|units?|items?|no|nr|stk|tile|set|pair|pr|kit|bag|tub|tube|roll|sheet)$/;
 
-// [pattern, grouping character], where the last other separator is the decimal one.
+// [pattern, grouping character]: numbers with a decimal point, then with a decimal comma.
 const NUMBER_FORMS = [
   [
-    /^\d*\.?\d+(e[+-]?\d\d?)?$|^\d+\.$|^\d{1,3}(,\d{2,3})*,\d{3}(\.\d+)?$/i,
+    /^(\d+\.?|\d*\.\d+)(e[+-]?\d\d?)?$|^\d{1,3}(,\d{2,3})*,\d{3}(\.\d+)?$/i,
     ',',
   ],
   [/^\d*,\d+$|^\d{1,3}(\.\d{3})+(,\d+)?$/, '.'],

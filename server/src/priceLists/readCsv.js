@@ -9,9 +9,6 @@ import {checkTableSize, createTooLargeError} from './limits.js';
 const DELIMITERS = [',', ';', '\t', '|'];
 const SAMPLE_CHARACTER_COUNT = 16_384;
 
-// PDF, HTML or XML, or the padding of a binary format such as XLS.
-const OTHER_FORMAT = /^\s*(%PDF|<[?!]?[a-z])|\0\0/i;
-
 // A spreadsheet can export all of its rows, most of them empty.
 const SPREADSHEET_ROW_COUNT = 1_048_576;
 
@@ -70,14 +67,15 @@ function detectDelimiter(text) {
   return candidates[0].delimiter;
 }
 
+/** Counts the lines with text outside quotes, which refuses a huge file before the slow decoding. */
+function estimateRowCount(content) {
+  const unquotedText = content.toString('latin1').replace(/"[^"]*"/g, '');
+  return unquotedText.match(/[a-z\d].*/gi)?.length ?? 0;
+}
+
 /** @returns {object[]} The non-empty rows, numbered as a spreadsheet shows them. */
 export function readCsv(content) {
+  checkTableSize(estimateRowCount(content), 0);
   const text = iconv.decode(content, chardet.detect(content));
-  if (OTHER_FORMAT.test(text.slice(0, SAMPLE_CHARACTER_COUNT))) {
-    throw new ApiError(
-      'priceListUnsupported',
-      'The file is neither CSV nor XLSX; save it in one of these formats',
-    );
-  }
   return parseRows(text, detectDelimiter(text));
 }

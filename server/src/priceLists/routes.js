@@ -25,6 +25,9 @@ export function createPriceListRouter({database, priceListWorkers}) {
     '/price-lists',
     express.raw({limit: MAXIMUM_FILE_BYTES}),
     async (request, response) => {
+      if (!request.body?.length) {
+        throw new ApiError('priceListEmpty', 'The file has no bytes');
+      }
       response.status(201).json({
         uploadId: await saveUpload(database, request.account.id, request.body),
       });

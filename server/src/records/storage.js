@@ -13,44 +13,44 @@ const STAMP_COLUMNS = {
   isDeleted: recordVersions.isDeleted,
 };
 
-/** Builds an upsert whose placeholders are the keys of `columns` and `keyColumns`. */
-function buildUpsert(connection, table, keyColumns, columns) {
-  const toPlaceholders = source =>
-    Object.fromEntries(
-      Object.keys(source).map(name => [name, sql.placeholder(name)]),
-    );
-  return connection
-    .insert(table)
-    .values({...toPlaceholders(keyColumns), ...toPlaceholders(columns)})
-    .onConflictDoUpdate({
-      target: Object.values(keyColumns),
-      set: toPlaceholders(columns),
-    });
+function toPlaceholders(columns) {
+  return Object.fromEntries(
+    Object.keys(columns).map(name => [name, sql.placeholder(name)]),
+  );
 }
 
-const upsertVersion = definePreparedQuery('upsert_version', connection => {
-  const {userId, id, type, projectId} = recordVersions;
-  return buildUpsert(
-    connection,
-    recordVersions,
-    {userId, id, type},
-    {projectId, ...STAMP_COLUMNS},
-  );
-});
+function buildVersionUpsert(connection, type) {
+  const {userId, id, projectId} = recordVersions;
+  const set = toPlaceholders({projectId, ...STAMP_COLUMNS});
+  return connection
+    .insert(recordVersions)
+    .values({...toPlaceholders({userId, id}), type, ...set})
+    .onConflictDoUpdate({target: [userId, id, recordVersions.type], set});
+}
 
-const upsertFieldsByType = new Map(
-  Object.values(RECORD_TYPES).map(({name, table, fieldColumns}) => {
-    const {id, ...columns} = fieldColumns;
-    const upsertFields = definePreparedQuery(`upsert_${name}`, connection =>
-      buildUpsert(
-        connection,
-        table,
-        {userId: table.userId, id},
-        columns,
-      ).returning(fieldColumns),
-    );
-    return [name, upsertFields];
-  }),
+/** Writes the version and the fields in one round trip. */
+function buildRecordUpsert(connection, {name, table, fieldColumns}) {
+  const {id, ...columns} = fieldColumns;
+  const set = toPlaceholders(columns);
+  return connection
+    .with(connection.$with('version').as(buildVersionUpsert(connection, name)))
+    .insert(table)
+    .values({...toPlaceholders({userId: table.userId, id}), ...set})
+    .onConflictDoUpdate({target: [table.userId, id], set})
+    .returning(fieldColumns);
+}
+
+const upsertVersion = definePreparedQuery('upsert_version', connection =>
+  buildVersionUpsert(connection, sql.placeholder('type')),
+);
+
+const upsertRecordByType = new Map(
+  Object.values(RECORD_TYPES).map(recordType => [
+    recordType.name,
+    definePreparedQuery(`upsert_${recordType.name}`, connection =>
+      buildRecordUpsert(connection, recordType),
+    ),
+  ]),
 );
 
 const selectVersions = definePreparedQuery('select_versions', connection =>
@@ -85,34 +85,21 @@ export async function saveVersion(connection, version) {
 
 /** Writes the fields and the version of a live record, and returns it as stored. */
 export async function saveRecord(connection, userId, recordType, record) {
-  const {
-    id,
-    projectId = null,
-    clientModifiedAt,
-    deviceId,
-    serverCommittedAt,
-  } = record;
+  const {clientModifiedAt, deviceId, serverCommittedAt} = record;
   const stamp = {
     clientModifiedAt,
     deviceId,
     serverCommittedAt,
     isDeleted: false,
   };
-  const values = {userId};
+  const values = {userId, projectId: null, ...stamp};
   for (const name of Object.keys(recordType.fieldColumns)) {
     values[name] = record[name] ?? null;
   }
-  const [fields] = await upsertFieldsByType.get(recordType.name)(
+  const [fields] = await upsertRecordByType.get(recordType.name)(
     connection,
     values,
   );
-  await saveVersion(connection, {
-    userId,
-    id,
-    type: recordType.name,
-    projectId,
-    ...stamp,
-  });
   return {...fields, ...stamp};
 }
 

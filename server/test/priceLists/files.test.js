@@ -277,7 +277,7 @@ describe('refusals', () => {
     ['201 columns', 'a,'.repeat(201), 'priceListTooLarge'],
     ['no bytes', '', 'priceListEmpty'],
     ['only empty rows', ',,,\n\n', 'priceListEmpty'],
-    ['a PDF', '%PDF-1.7\n', 'priceListUnsupported'],
+    ['a PDF', '%PDF-1.7\n\0', 'priceListUnsupported'],
     ['an HTML table', '<html><table></table></html>', 'priceListUnsupported'],
     [
       'an XLS workbook',

@@ -126,7 +126,6 @@
 }
 .lines td.code:not(.order-code) {
   color: var(--text-secondary);
-  font-size: 8pt;
 }
 .lines .quantity {
   width: 13%;
