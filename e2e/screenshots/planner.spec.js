@@ -1,3 +1,4 @@
+import {CHAMFERED} from '../../dev/testing/placementSupport';
 import {
   dragCard,
   findCard,
@@ -69,4 +70,40 @@ test('empty plan', async ({app, account, saveScreenshot}) => {
   await saveScreenshot('planner-boxing');
   await tapCard(app, 'Boxing', 'Pipe box');
   await saveScreenshot('planner-obstacle');
+});
+
+test('conflicts and search', async ({app, account, saveScreenshot}) => {
+  await account.seedProject({
+    ...CHAMFERED,
+    openings: [{type: 'door', wall: 3, offsetMm: 400}],
+    items: [
+      {shapeId: 'bathSingleEnded', wall: 0, offsetMm: 0},
+      {shapeId: 'wcCloseCoupled', wall: 4, offsetMm: 2100},
+      {shapeId: 'vanityWithBasin', wall: 1, offsetMm: 400},
+      {shapeId: 'trayQuadrant', wall: 4, offsetMm: 0},
+      {
+        shapeId: 'enclosureQuadrant',
+        wall: 4,
+        offsetMm: 0,
+        parent: 'trayQuadrant',
+      },
+    ],
+  });
+  await app.signIn(account);
+  await app.openProject();
+  await app.tap('Search products');
+  await app.getByRole('searchbox', 'Search products').fill('wall hung');
+  await saveScreenshot('planner-search');
+  await app.getByRole('searchbox', 'Search products').fill('bidet');
+  await saveScreenshot('planner-no-matches');
+  await app.tap('Close search');
+  const overviewButton = app.getButton(/to check$/);
+  if (await overviewButton.isVisible()) {
+    await overviewButton.tap();
+  }
+  await saveScreenshot('planner-conflicts');
+  await selectPlanItem(app, 'vanityWithBasin');
+  await saveScreenshot('planner-angled-wall');
+  await app.tap('Swap product');
+  await saveScreenshot('planner-swap');
 });

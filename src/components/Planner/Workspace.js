@@ -1,11 +1,13 @@
 import {useCallback, useMemo, useState} from 'react';
 import {Keyboard, StyleSheet, View} from 'react-native';
 import Animated, {useAnimatedRef} from 'react-native-reanimated';
+import {Notice} from 'common/Notice/Notice';
 import {getNextSelectedId} from 'domain/placement/hitTest';
 import {useLayout} from 'hooks/useLayout';
 import {EmptyPlanPrompt} from './canvas/EmptyPlanPrompt';
 import {PlanCanvas} from './canvas/PlanCanvas';
 import {PlannerHint} from './canvas/PlannerHint';
+import {styles as canvasStyles} from './canvas/styles';
 import {usePlanGesture} from './canvas/usePlanGesture';
 import {usePlanViewport} from './canvas/usePlanViewport';
 import {ZoomControls} from './canvas/ZoomControls';
@@ -13,6 +15,7 @@ import {DragOverlay} from './drag/DragOverlay';
 import {useDragController} from './drag/useDragController';
 import {CatalogueDrawer} from './drawer/CatalogueDrawer';
 import {useDropActions} from './useDropActions';
+import {getRefusalMessage} from './usePlannerEdits';
 
 /** In a lower window, such as a phone on its side, the drawer is beside the canvas. */
 const MIN_STACKED_HEIGHT = 500;
@@ -29,7 +32,8 @@ export function Workspace({
   onSelect,
   onSuggestLayout,
 }) {
-  const isShortWindow = useLayout().height < MIN_STACKED_HEIGHT;
+  const {height: windowHeight, hasSidePanel} = useLayout();
+  const isShortWindow = windowHeight < MIN_STACKED_HEIGHT;
   const canvasRef = useAnimatedRef();
   const [size, setSize] = useState(UNMEASURED_SIZE);
   const [category, setCategory] = useState('bath');
@@ -99,7 +103,14 @@ export function Workspace({
           />
         )}
         <ZoomControls view={view} />
-        {!isReadOnly && (
+        {!hasSidePanel && attempt?.isTyping && (
+          <Notice
+            tone="error"
+            message={getRefusalMessage(attempt.refusal)}
+            style={canvasStyles.refusal}
+          />
+        )}
+        {!isReadOnly && view.isFitted && !attempt && (
           <PlannerHint
             design={design}
             selectedItem={selectedItem}

@@ -2,7 +2,7 @@
  * An edit returns {changes, items} when it is accepted, and {refusal} when it is not.
  * `items` are the changed items, the edited one first. A refusal is
  * {reason, item, otherItem, attemptedItems}, where reason is 'item', 'wall',
- * 'ceiling', 'noSpace' or 'needsParent'.
+ * 'ceiling', 'noSpace', 'needsParent' or 'noTapProduct'.
  */
 import {isPointInPolygon} from 'domain/geometry/polygon';
 import {putRecord} from 'domain/recordChanges';

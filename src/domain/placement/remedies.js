@@ -5,7 +5,7 @@ import {getRootItem} from './family';
 import {findItem} from './items';
 import {proposeFamily} from './moveEdits';
 import {rankWallPositions} from './positionSearch';
-import {withItems} from './proposals';
+import {createRefusal, withItems} from './proposals';
 import {findLayoutWarnings} from './warnings';
 
 /** How many of the best positions are checked in full. */
@@ -75,24 +75,25 @@ function getTapShapeId(item) {
   return item.parentId === null ? 'tapBasinMixer' : 'tapTallMixer';
 }
 
-/** Returns the cheapest priced product of the shape, or else an unpriced one. */
-function findTapProduct(productsById, shapeId) {
+/** Returns the cheapest tap of the shape that suits `item`, or any tap when the catalogue has none of that shape. */
+function findTapProduct(productsById, item) {
   const getPrice = product => product.unitPrice ?? Number.MAX_VALUE;
-  return Object.values(productsById)
-    .filter(
-      product => product.shapeId === shapeId && product.category === 'tap',
-    )
-    .sort((a, b) => getPrice(a) - getPrice(b))[0];
+  const taps = Object.values(productsById).filter(
+    product => product.category === 'tap' && !product.isDeleted,
+  );
+  const suitableTaps = taps.filter(
+    product => product.shapeId === getTapShapeId(item),
+  );
+  return suitableTaps.sort((a, b) => getPrice(a) - getPrice(b))[0] ?? taps[0];
 }
 
 /** The remedy of a 'noTap' warning: adds a tap that suits the basin or bath. Returns a proposal. */
 export function addSuitableTap(design, itemId) {
   const item = findItem(design.items, itemId);
-  return addProduct(
-    design,
-    findTapProduct(design.productsById, getTapShapeId(item)),
-    item.id,
-  );
+  const product = findTapProduct(design.productsById, item);
+  return product
+    ? addProduct(design, product, item.id)
+    : createRefusal('noTapProduct', item);
 }
 
 /**

@@ -3,6 +3,7 @@ import {
   addShapes,
   applyProposal,
   buildGenericDesign,
+  getGenericProduct,
 } from '../../../dev/testing/placementSupport';
 import {addSuitableTap, findRemedy} from './remedies';
 import {findDesignWarnings, findLayoutWarnings} from './warnings';
@@ -113,6 +114,19 @@ describe('noTap', () => {
         applyProposal(design, addSuitableTap(design, basin.id)),
       ),
     ).toEqual([]);
+  });
+
+  test('is not resolved with a deleted product', () => {
+    const deletedTap = {
+      ...getGenericProduct('tapTallMixer'),
+      id: 'deleted-tap',
+      unitPrice: 1,
+      isDeleted: true,
+    };
+    const productsById = {...design.productsById, [deletedTap.id]: deletedTap};
+    expect(
+      addSuitableTap({...design, productsById}, basin.id).items[0].product,
+    ).toBe(getGenericProduct('tapTallMixer'));
   });
 
   test('is not reported when a tap is quoted without being drawn', () => {

@@ -1,5 +1,6 @@
 import {G, Polygon} from 'react-native-svg';
 import {getClearanceZone} from 'domain/placement/clearance';
+import {findDesignConflicts} from 'domain/placement/conflicts';
 import {getFamily, getRootItem} from 'domain/placement/family';
 import {getGapLines} from 'domain/placement/gaps';
 import {findBlockingItems} from 'domain/placement/spans';
@@ -31,6 +32,10 @@ function ClearanceZone({zone, scale}) {
 export function SelectionMarks({design, item, viewport}) {
   const {items, outline} = design;
   const root = getRootItem(items, item);
+  // The plan already outlines a conflict in red.
+  const hasConflict = findDesignConflicts(design).some(
+    conflict => conflict.placementId === item.id,
+  );
   const zone = getClearanceZone(item, design) ?? getClearanceZone(root, design);
   const dimensions = getGapLines(
     root,
@@ -46,7 +51,7 @@ export function SelectionMarks({design, item, viewport}) {
     <G>
       <G transform={getViewportTransform(viewport)}>
         {zone && <ClearanceZone zone={zone} scale={viewport.scale} />}
-        <ItemOutline item={item} scale={viewport.scale} />
+        {!hasConflict && <ItemOutline item={item} scale={viewport.scale} />}
       </G>
       <DimensionLines dimensions={dimensions} />
     </G>

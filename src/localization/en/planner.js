@@ -52,7 +52,7 @@ export default {
     wallsTiled: name => `Every wall tiled in ${name}.`,
     formatSize: (widthMm, depthMm) => `${widthMm}×${depthMm}`,
     formatHeight: heightMm =>
-      heightMm === null ? 'Full height' : `${heightMm} high`,
+      heightMm === null ? 'to ceiling' : `${heightMm} high`,
   },
 
   obstacles: {
@@ -129,6 +129,7 @@ export default {
     ceiling: item => `The ${NOUNS[item]} would go through the ceiling.`,
     noSpace: item =>
       `There’s no free space for this ${NOUNS[item]}. Try a smaller one, or move something first.`,
+    noTapProduct: () => 'Add a tap to your catalogue first.',
     needsParent: item =>
       item === 'tap'
         ? 'Add a basin or bath for this tap first.'

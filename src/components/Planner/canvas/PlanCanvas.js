@@ -3,6 +3,7 @@ import {View} from 'react-native';
 import {GestureDetector} from 'react-native-gesture-handler';
 import Animated, {useAnimatedStyle} from 'react-native-reanimated';
 import Svg from 'react-native-svg';
+import {ZoomLayer} from 'components/Tiling/ZoomLayer';
 import {PlanLayers} from 'drawings/plan/PlanLayers';
 import {RefusalMarks, SelectionMarks} from 'drawings/plan/SelectionMarks';
 import strings from 'localization/en';
@@ -26,10 +27,7 @@ const StaticPlan = memo(function StaticPlanSvg({
   );
 });
 
-/**
- * Draws the plan at `viewport`, and shows it at the drag's live viewport. The inner layer
- * undoes `viewport` in the same React commit that redraws the plan, so the two never disagree.
- */
+/** Draws the plan at `viewport`, and shows it at the live viewport of a pinch or pan. */
 export function PlanCanvas({
   design,
   size,
@@ -52,17 +50,6 @@ export function PlanCanvas({
     offsetY: viewport.offsetY + overscanPx,
   };
 
-  const liveStyle = useAnimatedStyle(() => {
-    const {scale, offsetX, offsetY} = liveViewport.get();
-    return {transform: [{translateX: offsetX}, {translateY: offsetY}, {scale}]};
-  });
-  const inverseStyle = {
-    transform: [
-      {scale: 1 / viewport.scale},
-      {translateX: -drawingViewport.offsetX},
-      {translateY: -drawingViewport.offsetY},
-    ],
-  };
   const marksStyle = useAnimatedStyle(() => ({
     opacity: subject.get() === null ? 1 : 0,
   }));
@@ -75,29 +62,30 @@ export function PlanCanvas({
         aria-label={strings.planner.planLabel}
         collapsable={false}
         style={styles.canvas}>
-        <Animated.View style={[styles.layer, drawingSize, liveStyle]}>
-          <View style={[styles.layer, drawingSize, inverseStyle]}>
-            <StaticPlan design={design} {...drawingViewport} {...drawingSize} />
-            {(selectedItem || attempt) && (
-              <Animated.View style={[styles.layer, marksStyle]}>
-                <Svg {...drawingSize}>
-                  {attempt ? (
-                    <RefusalMarks
-                      items={attempt.refusal.attemptedItems}
-                      viewport={drawingViewport}
-                    />
-                  ) : (
-                    <SelectionMarks
-                      design={design}
-                      item={selectedItem}
-                      viewport={drawingViewport}
-                    />
-                  )}
-                </Svg>
-              </Animated.View>
-            )}
-          </View>
-        </Animated.View>
+        <ZoomLayer
+          viewport={drawingViewport}
+          liveViewport={liveViewport}
+          size={drawingSize}>
+          <StaticPlan design={design} {...drawingViewport} {...drawingSize} />
+          {(selectedItem || attempt) && (
+            <Animated.View style={[styles.marks, marksStyle]}>
+              <Svg {...drawingSize}>
+                {attempt ? (
+                  <RefusalMarks
+                    items={attempt.refusal.attemptedItems}
+                    viewport={drawingViewport}
+                  />
+                ) : (
+                  <SelectionMarks
+                    design={design}
+                    item={selectedItem}
+                    viewport={drawingViewport}
+                  />
+                )}
+              </Svg>
+            </Animated.View>
+          )}
+        </ZoomLayer>
       </View>
     </GestureDetector>
   );

@@ -1,7 +1,6 @@
 import {GestureHint} from 'common/GestureHint/GestureHint';
 import {getFamily, getRootItem} from 'domain/placement/family';
 import strings from 'localization/en';
-import {styles} from './styles';
 
 function getHintName({items}, selectedItem, category) {
   if (selectedItem) {
@@ -23,7 +22,6 @@ export function PlannerHint({design, selectedItem, category}) {
       key={name}
       hintId={`planner.${name}`}
       text={strings.planner.hints[name]}
-      style={styles.hint}
     />
   );
 }

@@ -3,11 +3,10 @@ import {colors, radii, shadows, spacing} from 'theme';
 
 export const styles = StyleSheet.create({
   canvas: {...StyleSheet.absoluteFill, overflow: 'hidden'},
-  layer: {
+  marks: {
     position: 'absolute',
     left: 0,
     top: 0,
-    transformOrigin: '0 0',
     pointerEvents: 'none',
   },
   controls: {
@@ -40,5 +39,10 @@ export const styles = StyleSheet.create({
     paddingTop: spacing.md,
     paddingHorizontal: spacing.lg,
   },
-  hint: {right: 72},
+  refusal: {
+    position: 'absolute',
+    left: spacing.lg,
+    right: spacing.lg,
+    bottom: spacing.sm,
+  },
 });

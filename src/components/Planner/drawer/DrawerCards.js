@@ -113,7 +113,7 @@ export const ObstacleCard = memo(function ObstacleCardView({
         <View
           style={[
             cardStyles.picture,
-            cardStyles.cardPicture,
+            cardStyles.compactPicture,
             styles.obstaclePicture,
           ]}>
           <Svg width={width} height={height}>

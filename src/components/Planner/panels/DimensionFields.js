@@ -12,6 +12,7 @@ import {
   setWallDistance,
 } from 'domain/placement/moveEdits';
 import {isGlassPanel} from 'domain/placement/slots';
+import {useLayout} from 'hooks/useLayout';
 import strings from 'localization/en';
 import {getRefusalMessage} from '../usePlannerEdits';
 import {styles} from './styles';
@@ -34,6 +35,7 @@ function canSlideOnParent(item, parent) {
 
 /** The item's size and position. Each keystroke moves the item, and each finished value is one undo step. */
 export function DimensionFields({design, item, edits, attempt, isReadOnly}) {
+  const {hasSidePanel} = useLayout();
   const {leftMm, backMm} = getWallDistances(item, design.outline);
   const parent = findItem(design.items, item.parentId);
   const refusal = attempt?.isTyping ? attempt.refusal : null;
@@ -92,7 +94,10 @@ export function DimensionFields({design, item, edits, attempt, isReadOnly}) {
           <View />
         )}
       </FieldRow>
-      {refusal && <Notice tone="error" message={getRefusalMessage(refusal)} />}
+      {/* A sheet has no room for the message, so the plan shows it. */}
+      {refusal && hasSidePanel && (
+        <Notice tone="error" message={getRefusalMessage(refusal)} />
+      )}
     </View>
   );
 }

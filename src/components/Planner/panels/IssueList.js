@@ -40,35 +40,37 @@ function ConflictNotice({design, conflict, isReadOnly, onSelect}) {
   );
 }
 
-/** Returns {label, edit} or null. The search for a free position is deferred, so that the plan updates first. */
-function useRemedy(design, warning, isEnabled) {
-  const request = useMemo(() => ({design, warning}), [design, warning]);
-  const isCurrent = useDeferredValue(request, null) === request;
+/** Searching for a free position takes a few milliseconds, so it is deferred until the plan has updated. */
+function useRemedyLabel(design, warning, isEnabled) {
+  const request = useDeferredValue(
+    useMemo(() => ({design, warning}), [design, warning]),
+    null,
+  );
   return useMemo(() => {
-    if (!isEnabled) {
+    if (!isEnabled || request === null) {
       return null;
     }
-    if (warning.type === 'noTap') {
-      return {
-        label: text.remedies.addTap,
-        edit: currentDesign =>
-          addSuitableTap(currentDesign, warning.placementId),
-      };
+    if (request.warning.type === 'noTap') {
+      return text.remedies.addTap;
     }
-    const remedy = isCurrent ? findRemedy(design, warning) : null;
+    const remedy = findRemedy(request.design, request.warning);
     return (
-      remedy && {
-        label: text.remedies[remedy.type](
-          findItem(design.items, remedy.placementId)?.category,
-        ),
-        edit: () => remedy,
-      }
+      remedy &&
+      text.remedies[remedy.type](
+        findItem(request.design.items, remedy.placementId)?.category,
+      )
     );
-  }, [design, warning, isEnabled, isCurrent]);
+  }, [request, isEnabled]);
+}
+
+function proposeRemedy(design, warning) {
+  return warning.type === 'noTap'
+    ? addSuitableTap(design, warning.placementId)
+    : {changes: findRemedy(design, warning)?.changes ?? []};
 }
 
 function WarningNotice({design, warning, edits, isReadOnly}) {
-  const remedy = useRemedy(design, warning, !isReadOnly);
+  const remedyLabel = useRemedyLabel(design, warning, !isReadOnly);
   const {category} = findItem(design.items, warning.placementId);
   const message = text.warnings[warning.type](
     category,
@@ -79,8 +81,10 @@ function WarningNotice({design, warning, edits, isReadOnly}) {
     <Notice
       tone="warning"
       message={message}
-      actionLabel={remedy?.label}
-      onAction={() => edits.commitEdit(remedy.edit)}
+      actionLabel={remedyLabel}
+      onAction={() =>
+        edits.commitEdit(currentDesign => proposeRemedy(currentDesign, warning))
+      }
     />
   );
 }
