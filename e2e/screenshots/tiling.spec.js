@@ -59,6 +59,9 @@ test('tiling a bare L-shaped room', async ({app, account, saveScreenshot}) => {
   await layTile(app, 'Carrara');
   await app.tap('Got it');
   await saveScreenshot('tiling-boxing');
+  const download = app.page.waitForEvent('download');
+  await app.tap('Share tiling plan');
+  await (await download).saveAs('output/screenshots/tiling-sheet.jpg');
   await app.tap('Floor');
   await layTile(app, 'Oak');
   await app.tap('Herringbone', 'radio');

@@ -19,7 +19,7 @@ const SNAP_THRESHOLD_PX = 9;
 const POSITION_ALONG_EDGE = {minX: 0.5, maxX: 0.5, minY: 0.8, maxY: 0.5};
 
 /** A handle that drags one edge of a wall area along its `track`. onMove is called once, on release. */
-export function EdgeHandle({edge, bounds, track, viewport, onMove}) {
+export function EdgeHandle({edge, bounds, track, viewport, style, onMove}) {
   const {haptics} = useServices();
   const [draggedMm, setDraggedMm] = useState(null);
   const touchStartPx = useSharedValue(0);
@@ -93,11 +93,11 @@ export function EdgeHandle({edge, bounds, track, viewport, onMove}) {
 
   return (
     <>
-      <Animated.View style={[styles.edgeLine, line, dragStyle]} />
+      <Animated.View style={[styles.edgeLine, line, dragStyle, style]} />
       <GestureDetector gesture={pan}>
         <Animated.View
           aria-label={strings.tiling.edges[edge]}
-          style={[styles.handleTarget, handlePosition, dragStyle]}>
+          style={[styles.handleTarget, handlePosition, dragStyle, style]}>
           <View
             style={[
               styles.handle,

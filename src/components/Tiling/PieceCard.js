@@ -13,9 +13,9 @@ const DRAWING_SIZES = {
   tablet: {width: 250, height: 180},
 };
 
-/** The size of a tapped cut piece, in the top corner away from it. */
+/** The size of a tapped cut piece, in the corner opposite it. */
 export function PieceCard({
-  selectedTile: {piece, region, isOnLeft},
+  selectedTile: {piece, region, isOnLeft, isAtTop},
   ySign,
   onClose,
 }) {
@@ -24,7 +24,11 @@ export function PieceCard({
   return (
     <View
       aria-live="polite"
-      style={[styles.pieceCard, isOnLeft ? styles.rightCard : styles.leftCard]}>
+      style={[
+        styles.pieceCard,
+        isOnLeft ? styles.rightCard : styles.leftCard,
+        isAtTop ? styles.bottomCard : styles.topCard,
+      ]}>
       <View style={styles.pieceHeader}>
         <View style={styles.fill}>
           <Text weight="semiBold">

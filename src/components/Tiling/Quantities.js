@@ -112,7 +112,7 @@ export function ConsumptionCheck({
       <Text
         variant="caption"
         color={shortfall ? 'warning' : 'textSecondary'}
-        style={styles.fill}>
+        style={styles.consumptionText}>
         {formatMessage(consumption, orderedTileCount)}
       </Text>
       {shortfall?.changes.length > 0 && !isReadOnly && (

@@ -3,7 +3,7 @@ import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import {useState} from 'react';
 import {View} from 'react-native';
 import {Gesture, GestureDetector} from 'react-native-gesture-handler';
-import Animated, {useAnimatedStyle} from 'react-native-reanimated';
+import {useAnimatedStyle} from 'react-native-reanimated';
 import {IconButton} from 'common/IconButton/IconButton';
 import {AREA_EDGES, getEdgeTrack} from 'domain/tiling/areaEdges';
 import {
@@ -37,20 +37,17 @@ function AreaHandles({editor, viewport, liveViewport}) {
   if (isEmptyBounds(bounds)) {
     return null;
   }
-  return (
-    <Animated.View style={[styles.handles, visibilityStyle]}>
-      {AREA_EDGES.map(edge => (
-        <EdgeHandle
-          key={edge}
-          edge={edge}
-          bounds={bounds}
-          track={getEdgeTrack(design, wall, area, edge)}
-          viewport={viewport}
-          onMove={positionMm => editor.moveEdge(edge, positionMm)}
-        />
-      ))}
-    </Animated.View>
-  );
+  return AREA_EDGES.map(edge => (
+    <EdgeHandle
+      key={edge}
+      edge={edge}
+      bounds={bounds}
+      track={getEdgeTrack(design, wall, area, edge)}
+      viewport={viewport}
+      style={visibilityStyle}
+      onMove={positionMm => editor.moveEdge(edge, positionMm)}
+    />
+  ));
 }
 
 function findAreaAt({design, wall}, point) {
@@ -79,7 +76,11 @@ export function TilingCanvas({sheet, editor, width, height}) {
     if (tappedArea) {
       editor.selectArea(tappedArea.id);
     }
-    setTappedTile(tile?.piece ? {...tile, isOnLeft: x < width / 2} : null);
+    setTappedTile(
+      tile?.piece
+        ? {...tile, isOnLeft: x < width / 2, isAtTop: y < height / 2}
+        : null,
+    );
   }
 
   const tap = Gesture.Tap()

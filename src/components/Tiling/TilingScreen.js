@@ -9,8 +9,10 @@ import {PanelLayout} from 'common/Panel/PanelLayout';
 import {SheetCapture} from 'components/Elevations/SheetCapture';
 import {ProductPicker} from 'components/ProductCard/ProductPicker';
 import {ProjectShell} from 'components/ProjectShell/ProjectShell';
+import {getTextureImageId} from 'domain/imageFiles';
 import {FLOOR} from 'domain/tiling/tileAreas';
 import {buildTilingSheet} from 'drawings/tiling/tilingSheet';
+import {useImageUris} from 'hooks/useImageUri';
 import {useLayout} from 'hooks/useLayout';
 import strings from 'localization/en';
 import {BareSurfacePanel} from './BareSurfacePanel';
@@ -61,9 +63,14 @@ export function TilingScreen({route}) {
   const {isPhone} = useLayout();
   const editor = useTileEditor(projectId, route.params.surfaceId);
   const {design, surfaceId, wall, area} = editor;
+  const photoUris = useImageUris(
+    editor.areas
+      .map(({productId}) => getTextureImageId(design.productsById[productId]))
+      .filter(Boolean),
+  );
   const sheet = useMemo(
-    () => buildTilingSheet(design, surfaceId),
-    [design, surfaceId],
+    () => buildTilingSheet(design, surfaceId, photoUris),
+    [design, surfaceId, photoUris],
   );
   // 'add' or 'change' while the tile picker is open.
   const [pickerPurpose, setPickerPurpose] = useState(null);

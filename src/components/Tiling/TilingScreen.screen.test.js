@@ -9,10 +9,12 @@ import {
   fireGestureHandler,
   getByGestureTestId,
 } from 'react-native-gesture-handler/jest-utils';
+import {scheduleOnRN} from 'react-native-worklets';
 import {ROUTES} from 'navigation/routes';
 import {undoDesignEdit} from 'store/design/actions';
 import {selectDesign} from 'store/design/selectors';
 import {createSignedInStore} from '../../../dev/testing/createSignedInStore';
+import {findPlainCalls} from '../../../dev/testing/findPlainCalls';
 import {renderScreen} from '../../../dev/testing/renderScreen';
 import {buildTiledDesign} from '../../../dev/testing/tilingBuilders';
 import {TilingScreen} from './TilingScreen';
@@ -146,6 +148,20 @@ test('a 25 mm mosaic on a 20 m wall draws few SVG nodes at every zoom', async ()
       drawing.findAll(node => typeof node.type === 'string').length,
     ).toBeLessThan(100);
   }
+});
+
+test('every function that a pinch, pan or edge drag can reach is a worklet', async () => {
+  await renderTiling(TILED_WALL);
+  const handlers = ['tilingPinch', 'tilingPan', 'tileAreaEdge.maxY']
+    .flatMap(testId => Object.values(getByGestureTestId(testId).handlers))
+    .filter(handler => typeof handler === 'function');
+  const {plainCalls, workletNames} = findPlainCalls({...handlers}, [
+    scheduleOnRN,
+  ]);
+  expect(plainCalls).toEqual([]);
+  expect(workletNames).toEqual(
+    expect.arrayContaining(['snapEdge', 'zoomViewport']),
+  );
 });
 
 test('a surface is shared as an image', async () => {

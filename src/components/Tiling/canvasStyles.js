@@ -11,11 +11,10 @@ export const canvasStyles = StyleSheet.create({
     transformOrigin: '0 0',
     pointerEvents: 'none',
   },
-  handles: {...StyleSheet.absoluteFill, pointerEvents: 'box-none'},
   zoomControls: {
     position: 'absolute',
     left: spacing.sm,
-    bottom: 0,
+    bottom: spacing.xs,
     borderRadius: radii.medium,
   },
   raisedZoomControls: {backgroundColor: colors.surface, ...shadows.raised},
@@ -52,11 +51,12 @@ export const canvasStyles = StyleSheet.create({
 
   pieceCard: {
     position: 'absolute',
-    top: spacing.xs,
     borderRadius: radii.medium,
     backgroundColor: colors.surface,
     ...shadows.floating,
   },
+  topCard: {top: spacing.sm},
+  bottomCard: {bottom: spacing.sm},
   leftCard: {left: spacing.lg},
   rightCard: {right: spacing.lg},
   pieceHeader: {

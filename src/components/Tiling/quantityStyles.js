@@ -33,6 +33,7 @@ export const quantityStyles = StyleSheet.create({
     borderRadius: radii.small,
     backgroundColor: colors.background,
   },
+  consumptionText: {flex: 1, paddingVertical: spacing.xs},
   shortfall: {backgroundColor: colors.warningSurface},
   remedy: {minHeight: sizes.touchTarget, justifyContent: 'center'},
   remedyLabel: {textDecorationLine: 'underline'},

@@ -11,9 +11,10 @@ export const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.md,
     paddingTop: spacing.lg,
+    paddingBottom: spacing.xs,
     paddingRight: spacing.lg,
   },
-  phoneToolbar: {gap: spacing.xs, paddingTop: spacing.sm},
+  phoneToolbar: {gap: spacing.sm, paddingTop: spacing.sm},
   surfaceChips: {paddingHorizontal: spacing.lg},
   legend: {flexDirection: 'row', gap: spacing.md},
   legendEntry: {

@@ -37,6 +37,7 @@ export function useZoom(sheet, size) {
   }, [liveViewport, viewport, userViewport]);
 
   const pinch = Gesture.Pinch()
+    .withTestId('tilingPinch')
     .onChange(({scaleChange, focalX, focalY}) => {
       const focus = {x: focalX, y: focalY};
       liveViewport.set(
@@ -45,12 +46,14 @@ export function useZoom(sheet, size) {
     })
     .onEnd(() => scheduleOnRN(setUserViewport, liveViewport.get()));
   const pan = Gesture.Pan()
-    .enabled(isZoomed)
+    .withTestId('tilingPan')
     .averageTouches(true)
     .onChange(({changeX, changeY}) => {
-      liveViewport.set(
-        panViewport(liveViewport.get(), {x: changeX, y: changeY}, limits),
-      );
+      if (liveViewport.get().scale > limits.minScale) {
+        liveViewport.set(
+          panViewport(liveViewport.get(), {x: changeX, y: changeY}, limits),
+        );
+      }
     })
     .onEnd(() => scheduleOnRN(setUserViewport, liveViewport.get()));
 

@@ -26,6 +26,7 @@ function getTileBounds({x, y, halfX, halfY}) {
 export const CutMarks = memo(function CutMarksGroup({
   region,
   scale,
+  ySign,
   visibleBounds,
 }) {
   const {pattern} = region;
@@ -46,6 +47,9 @@ export const CutMarks = memo(function CutMarksGroup({
     return null;
   }
   const pathData = formatPolygonsPath(pieces.map(piece => piece.polygon));
+  // The hatch leans the same way on a wall, whose y axis is flipped.
+  const hatchBounds =
+    ySign > 0 ? bounds : {...bounds, minY: -bounds.maxY, maxY: -bounds.minY};
   const spacingPx =
     pattern.widthMm * scale > 3 * HATCH_SPACING_PX.max
       ? HATCH_SPACING_PX.max
@@ -60,7 +64,8 @@ export const CutMarks = memo(function CutMarksGroup({
       />
       <PolygonClip pathData={pathData}>
         <Path
-          d={formatHatch(bounds, spacingPx / scale)}
+          transform={`scale(1 ${ySign})`}
+          d={formatHatch(hatchBounds, spacingPx / scale)}
           stroke={colors.outline}
           strokeOpacity={CUT_HATCH_OPACITY}
           strokeWidth={0.7 / scale}

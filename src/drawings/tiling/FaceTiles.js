@@ -2,6 +2,7 @@ import {memo} from 'react';
 import {G, Path} from 'react-native-svg';
 import {getBounds} from 'domain/geometry/polygon';
 import {scaleVector} from 'domain/geometry/vector';
+import {getTextureImageId} from 'domain/imageFiles';
 import {colors} from 'theme';
 import {CutMarks} from './CutMarks';
 import {RegionFill} from './RegionFill';
@@ -18,6 +19,7 @@ export const FaceTiles = memo(function FaceTilesGroup({
   offsetX,
   offsetY,
   ySign,
+  photoUris,
   viewport,
   width,
   height,
@@ -46,11 +48,14 @@ export const FaceTiles = memo(function FaceTilesGroup({
         <G key={region.id}>
           <RegionFill
             region={region}
+            ySign={ySign}
+            photoUri={photoUris[getTextureImageId(region.product)]}
             scale={scale}
             visibleBounds={visibleBounds}
           />
           <CutMarks
             region={region}
+            ySign={ySign}
             scale={scale}
             visibleBounds={visibleBounds}
           />

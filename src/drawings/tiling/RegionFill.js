@@ -4,6 +4,7 @@ import {getBrightness, getTileAppearance} from 'domain/tiling/appearance';
 import {isEmptyBounds} from 'domain/tiling/tileAreas';
 import {colors} from 'theme';
 import {PolygonClip} from './PolygonClip';
+import {RegionPhoto} from './RegionPhoto';
 import {RegionTexture} from './RegionTexture';
 import {
   formatCellsPath,
@@ -55,13 +56,16 @@ function TileJoints({tiles, region, tileColour, scale}) {
 
 /**
  * A region's tiles in face coordinates, in a bounded number of SVG nodes.
- * Only the tiles within `visibleBounds` are listed.
+ * Only the tiles within `visibleBounds` are listed. `photoUri` is the file of the
+ * product's photo, and `ySign` is -1 when y runs up the screen.
  */
 export const RegionFill = memo(function RegionFillContent({
   region,
   scale,
   hasTexture = true,
   visibleBounds = region.bounds,
+  photoUri,
+  ySign = 1,
 }) {
   const bounds = intersectBounds(region.bounds, visibleBounds);
   if (isEmptyBounds(bounds)) {
@@ -84,6 +88,15 @@ export const RegionFill = memo(function RegionFillContent({
       <Path d={pathData} fill={colour} fillRule="evenodd" />
       <PolygonClip pathData={pathData}>
         <G transform={getPatternTransform(pattern)}>
+          {photoUri && (
+            <RegionPhoto
+              region={region}
+              tiles={tiles}
+              bounds={bounds}
+              uri={photoUri}
+              ySign={ySign}
+            />
+          )}
           {isTextureShown && (
             <RegionTexture
               textureId={textureId}

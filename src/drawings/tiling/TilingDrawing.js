@@ -13,7 +13,7 @@ import {FaceTiles, getSheetTransform} from './FaceTiles';
 import {FixtureOutlines} from './FixtureOutlines';
 import {SheetDimensions} from './SheetDimensions';
 import {formatPolygonsPath, getPatternTransform} from './tilePaths';
-import {getSheetMarks, offsetBounds} from './tilingSheet';
+import {FACE_GAP_MM, getSheetMarks, offsetBounds} from './tilingSheet';
 
 const FACE_LABEL_GAP_PX = 14;
 
@@ -27,11 +27,32 @@ function BoxingLabel({x, y, width, height}) {
   }
   const angleDeg = width < getLabelWidth(text) ? -90 : 0;
   return (
+    <G
+      transform={`translate(${x + width / 2} ${y + height / 3}) rotate(${angleDeg})`}>
+      <Rect
+        x={-getLabelWidth(text) / 2}
+        y={-LABEL_HEIGHT_PX / 2}
+        width={getLabelWidth(text)}
+        height={LABEL_HEIGHT_PX}
+        rx={6}
+        fill={colors.surface}
+        fillOpacity={0.9}
+      />
+      <DrawingLabel x={0} y={0} text={text} />
+    </G>
+  );
+}
+
+/** The label stands upright when it would reach the next face's. */
+function UnfoldedLabel({x, y, width, text, scale}) {
+  const isUpright = width + FACE_GAP_MM * scale < getLabelWidth(text);
+  const gapPx = isUpright ? getLabelWidth(text) / 2 : FACE_LABEL_GAP_PX;
+  return (
     <DrawingLabel
       x={x + width / 2}
-      y={y + height / 3}
+      y={y - gapPx}
       text={text}
-      angleDeg={angleDeg}
+      angleDeg={isUpright ? -90 : 0}
     />
   );
 }
@@ -51,10 +72,10 @@ function FaceOutline({placedFace: {face, offset, isUnfolded}, viewport}) {
       />
       {face.kind === 'front' && <BoxingLabel {...rectangle} />}
       {isUnfolded && (
-        <DrawingLabel
-          x={rectangle.x + rectangle.width / 2}
-          y={rectangle.y - FACE_LABEL_GAP_PX}
+        <UnfoldedLabel
+          {...rectangle}
           text={strings.tiling.faces[face.kind]}
+          scale={viewport.scale}
         />
       )}
     </G>
@@ -146,6 +167,7 @@ export function TilingDrawing({
           offsetX={offset.x}
           offsetY={offset.y}
           ySign={sheet.ySign}
+          photoUris={sheet.photoUris}
           viewport={viewport}
           width={width}
           height={height}

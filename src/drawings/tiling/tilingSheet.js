@@ -11,7 +11,7 @@ import {getSurfaceLayout} from 'domain/tiling/surfaceLayout';
 import {fitViewport, toModelPoint, toScreenPoint} from '../common/viewport';
 import {fitRoomViewport} from '../room/roomViewport';
 
-const FACE_GAP_MM = 180;
+export const FACE_GAP_MM = 180;
 const WALL_PADDING_PX = {top: 48, right: 28, bottom: 48, left: 76};
 const FLOOR_PADDING_PX = {top: 48, right: 72, bottom: 72, left: 48};
 const NO_OFFSET = {x: 0, y: 0};
@@ -36,11 +36,13 @@ function placeFaces(faces) {
   });
 }
 
-export function buildTilingSheet(design, surfaceId) {
+/** `photoUris` maps the image ids of tile photos to their files. */
+export function buildTilingSheet(design, surfaceId, photoUris) {
   const wall = findWall(design.outline, surfaceId);
   return {
     design,
     wall,
+    photoUris,
     ySign: wall ? -1 : 1,
     placedFaces: placeFaces(getSurfaceLayout(design, surfaceId).faces),
   };
