@@ -12,6 +12,7 @@ import {locateTile} from 'domain/tiling/lattice';
 import {getSurfaceLayout} from 'domain/tiling/surfaceLayout';
 import {buildDemoDesign} from '../../../dev/demo/buildDemoDesign';
 import {buildSceneDescription} from './buildSceneDescription';
+import {isSameDescription} from './isSameDescription';
 import {findDownlightPoints} from './lights';
 
 const EMPTY_ROOM = {wallLengthsMm: [2400, 1800, 2400, 1800]};
@@ -291,6 +292,42 @@ describe('props', () => {
     expect(castRay(description, [0.85, 1, 0.85], DOWN).material.name).toBe(
       'screed',
     );
+  });
+});
+
+describe('isSameDescription', () => {
+  const design = buildDemoDesign('cloakroom');
+  const isSameAfter = fields =>
+    isSameDescription(
+      buildSceneDescription(design),
+      buildSceneDescription(resolveDesign({...design, ...fields})),
+    );
+
+  test('ignores new stamps', () => {
+    expect(
+      isSameAfter({
+        room: {...structuredClone(design.room), serverCommittedAt: 5},
+      }),
+    ).toBe(true);
+  });
+
+  test('detects a moved item', () => {
+    expect(
+      isSameAfter({
+        placements: design.placements.map(placement => ({
+          ...placement,
+          xMm: placement.xMm + 1,
+        })),
+      }),
+    ).toBe(false);
+  });
+
+  test('detects shifted tiles', () => {
+    expect(
+      isSameAfter({
+        tileAreas: design.tileAreas.map(area => ({...area, shiftXMm: 20})),
+      }),
+    ).toBe(false);
   });
 });
 

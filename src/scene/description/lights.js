@@ -9,7 +9,7 @@ const DOWNLIGHT_PITCH_MM = 1350;
 const DOWNLIGHT_CLEARANCE_MM = 200;
 const MAX_DOWNLIGHT_COUNT = 8;
 const MAX_WINDOW_LIGHT_COUNT = 4;
-const BEAM_EXPONENT = 3;
+const BEAM_EXPONENT = 2;
 
 /** Allows for the light that furniture, doors and glazing absorb. */
 const CONTENTS_ABSORPTION = 0.06;

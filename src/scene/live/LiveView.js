@@ -2,6 +2,7 @@ import {Canvas, useFrame, useThree} from '@react-three/fiber/native';
 import {memo, useEffect, useRef} from 'react';
 import {WebGLRenderer} from 'three';
 import {colors} from 'theme';
+import {isSameDescription} from '../description/isSameDescription';
 import {createLiveRenderer} from './createLiveRenderer';
 
 const COLOURS = {
@@ -92,10 +93,13 @@ function LiveScene({
       waitUntilDrawable,
     });
     const {live} = frame;
-    if (frame.description !== description) {
-      frame.description = description;
-      frame.isDirty = true;
+    const isNewRoom =
+      frame.description !== description &&
+      !(frame.description && isSameDescription(frame.description, description));
+    frame.description = description;
+    if (isNewRoom) {
       live.setRoom(design, description);
+      frame.isDirty = true;
     } else if (live.refine()) {
       frame.isDirty = true;
     }

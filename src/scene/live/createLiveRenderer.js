@@ -5,6 +5,7 @@ import {
   Vector2,
   WebGLRenderTarget,
 } from 'three';
+import {getPoseNear} from '../camera/walking';
 import {toScenePoint} from '../description/coordinates';
 import {
   createSurfaceResources,
@@ -204,10 +205,8 @@ export function createLiveRenderer(
         ]),
       };
       updateSurfaces(description);
-      probe.setRoom(
-        description,
-        toScenePoint(design.outline.interiorPoint, PROBE_HEIGHT_MM),
-      );
+      const {position} = getPoseNear(design.outline.interiorPoint, design);
+      probe.setRoom(description, toScenePoint(position, PROBE_HEIGHT_MM));
       baker.setRoom(description, merged);
       pendingSteps = [bakeLighting()];
       if (isFirstRoom) {

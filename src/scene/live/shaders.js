@@ -5,8 +5,13 @@ import {LIGHT_VIEW_CHUNK} from './lightViews';
 const LIGHTMAP_CHUNK = /* glsl */ `
 const float LIGHTMAP_RANGE = 2.6;
 
+// Half a step of interleaved gradient noise, which turns bands into a grain too fine to see.
+float getDither() {
+  return (fract(52.9829189 * fract(dot(gl_FragCoord.xy, vec2(0.06711056, 0.00583715)))) - 0.5) / 255.0;
+}
+
 vec3 encodeIllumination(vec3 illumination) {
-  return sqrt(illumination / LIGHTMAP_RANGE);
+  return sqrt(illumination / LIGHTMAP_RANGE) + getDither();
 }
 
 vec4 decodeIllumination(vec4 texel) {
@@ -143,8 +148,9 @@ export const GATHER_SHADERS = {
     }`,
 };
 
-/** Blurs the charts with a 4 × 4 tent, and copies the vertex texels above them. */
+/** Blurs the charts with a tent filter, and copies the vertex texels above them. */
 export const BLUR_SHADER = /* glsl */ `
+  ${LIGHTMAP_CHUNK}
   uniform mediump sampler2D gathered;
   uniform vec2 lightmapSize;
   uniform float chartRowCount;
@@ -152,7 +158,7 @@ export const BLUR_SHADER = /* glsl */ `
   out vec4 colour;
   void main() {
     vec2 reach = gl_FragCoord.y < chartRowCount ? 1.2 / lightmapSize : vec2(0.0);
-    colour = vec4(0.0);
+    colour = vec4(getDither());
     for (int y = -1; y <= 1; y++) {
       for (int x = -1; x <= 1; x++) {
         float weight = float((2 - abs(x)) * (2 - abs(y))) / 16.0;
