@@ -22,7 +22,7 @@ const WALL_TARGET_MARGIN_PX = 38;
 function getPadding({width, height}) {
   const paddingPx = Math.min(width, height) * 0.14;
   const horizontalPx = Math.max(54, paddingPx);
-  const verticalPx = Math.max(42, paddingPx);
+  const verticalPx = Math.max(48, paddingPx);
   return {
     top: verticalPx,
     right: horizontalPx,

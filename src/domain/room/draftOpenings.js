@@ -45,7 +45,7 @@ const LIMITS_BY_KIND = {
 };
 
 /** Converts an opening record to {id, type, wallId, hingeSide, swing, texts}, where texts is keyed by field kind. */
-export function toOpeningDraft(opening) {
+function toOpeningDraft(opening) {
   const {id, type, wallId, hingeSide, swing} = opening;
   const texts = Object.fromEntries(
     Object.entries(PROPERTIES_BY_KIND).map(([kind, property]) => [

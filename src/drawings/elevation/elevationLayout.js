@@ -79,7 +79,7 @@ export function layOutElevation(elevation, size) {
       levels.length > 0 || bottomChains.length > 1
         ? LEVEL_COLUMN_WIDTH_PX
         : marginPx,
-    bottom: bottomChains.length * rowPx + marginPx,
+    bottom: FRAME_WIDTH_PX + bottomChains.length * rowPx + marginPx,
     left: leftChains.length * rowPx + marginPx,
   });
   const topLeft = toElevationPoint(viewport, 0, ceilingHeightMm);
