@@ -5,6 +5,7 @@ import {
   buildDesign,
   buildFinalisedDesign,
   buildSnapshot,
+  buildSnapshotWithText,
   buildUserSettings,
 } from './support/builders.js';
 import {signInToDesktop} from './support/desktop.js';
@@ -30,29 +31,6 @@ const readDocument = async (design, path) =>
   (await getDocument(design, path).expect(200)).text;
 const readList = async query =>
   (await browser.get('/desktop').query(query).expect(200)).text;
-
-function buildSnapshotWithText(text) {
-  const {lines, orders} = buildSnapshot();
-  const textFields = {code: text, description: text};
-  return {
-    terms: text,
-    lines: [{...lines[0], ...textFields}],
-    orders: [
-      {
-        ...orders[0],
-        supplier: text,
-        lines: [
-          {
-            ...orders[0].lines[0],
-            ...textFields,
-            finish: text,
-            specialSize: text,
-          },
-        ],
-      },
-    ],
-  };
-}
 
 describe('project list', () => {
   test('omits a draft', async () => {

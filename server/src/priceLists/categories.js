@@ -11,13 +11,14 @@ const CATEGORY_PATTERNS = [
     /\b(shower (fitting|head|valve|set|kit|mixer|column|hose|arm)s?|riser rails?|handsets?|(rain|electric|thermostatic|mixer) showers?)\b/,
   ],
   ['tap', /\b(taps?(?! holes?)|mixers?|fillers?|faucets?|spouts?)\b/],
-  ['radiator', /\b(radiators?|heating|heated|towel warmers?)\b/],
+  ['radiator', /\b(radiators?|heating|heated|towel warmers?|ladder)\b/],
+  ['radiator', /^(?=.*\btowel rail).*\d{3}(mm)? ?x ?\d{3}/],
   ['accessory', /\btowel (rail|bar)s?\b/],
   ['mirror', /\bmirror(s|ed)?\b/],
   ['showerTray', /\btrays?\b/],
   [
     'enclosure',
-    /\b(enclosures?|screens?|cubicles?|(shower|sliding|pivot|bi ?fold) doors?|(walk in|wet ?room|side) panels?)\b/,
+    /\b(enclosures?|encl?|screens?|cubicles?|(shower|sliding|pivot|bi ?fold) doors?|(walk in|wet ?room|side) panels?)\b/,
   ],
   ['vanity', /\b(vanit(y|ies)|(basin|sink) (unit|cabinet)s?|washstands?)\b/],
   [

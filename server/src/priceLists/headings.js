@@ -91,7 +91,10 @@ const RULES = [
 
 /** @returns {Record<string, number>} The column index of each recognised field. */
 export function detectColumns(headingCells) {
-  const headings = headingCells.map(toWords);
+  // A currency symbol marks a price, as in "£/m²".
+  const headings = headingCells.map(cell =>
+    toWords(String(cell).replace(/\p{Sc}/u, ' price ')),
+  );
   const columns = {};
   for (const [field, isMatch] of RULES) {
     const claimedIndexes = Object.values(columns);

@@ -3,9 +3,10 @@ import {RowError, RowQuestion, toWords} from './cells.js';
 
 const MAXIMUM_PRICE = 9_999_999.99;
 
+// Byte A3 is £ in Windows-1252 and Ł in Latin-2, which a list of codes and prices can resemble.
 const CURRENCY =
-  /\p{Sc}|(?<![a-z])(GBP|EUR|USD|CHF|SEK|NOK|DKK|PLN|AUD|NZD|CAD|ZAR)(?![a-z])/giu;
-const CURRENCY_BY_SYMBOL = {'£': 'GBP', '€': 'EUR'};
+  /[\p{Sc}Ł]|(?<![a-z])(GBP|EUR|USD|CHF|SEK|NOK|DKK|PLN|AUD|NZD|CAD|ZAR)(?![a-z])/giu;
+const CURRENCY_BY_SYMBOL = {'£': 'GBP', Ł: 'GBP', '€': 'EUR'};
 const NO_PRICE_WORDS =
   /^(|p ?o ?[ar]|t ?b ?[ac]|n ?a|null|none|call.*|(price )?on (request|application))$/;
 

@@ -31,6 +31,7 @@ export function parseSizeHeading(heading) {
     /\b[wdh](?: ?x ?[wdh]){1,2}\b/.exec(words)?.[0].match(/[wdh]/g) ?? [];
   return {
     unit: /\b(mm|cm|m|in|inch|inches)$|\b(mm|cm)\b/.exec(words)?.[0] ?? null,
+    isLength: /^l\b|\blength\b/.test(words),
     axes: letters.map(letter => AXIS_BY_LETTER[letter]),
   };
 }
@@ -125,10 +126,12 @@ function readNameMeasurements(name) {
  */
 export function readMeasurements({name, sizeCells}, category, layout) {
   const {size, ...axisCells} = sizeCells;
+  // A bath's length runs along the wall and a WC's away from it, so it names no axis.
+  const hasLength = layout.sizeHeadings.width.isLength;
   let measurements = Object.entries(axisCells).flatMap(([axis, cell]) =>
     splitMeasurements(cell, {
       unit: layout.sizeHeadings[axis].unit,
-      axes: [axis],
+      axes: hasLength && axis !== 'height' ? [] : [axis],
     }),
   );
   if (measurements.length < 2 && /[1-9]/.test(size)) {

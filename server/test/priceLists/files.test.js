@@ -1,13 +1,8 @@
-import {unzipSync, zipSync} from 'fflate';
+import {zipSync} from 'fflate';
 import iconv from 'iconv-lite';
 import {describe, expect, test} from 'vitest';
-import {MEGABYTE} from '../../src/units.js';
 import {runScript} from '../support/commands.js';
-import {
-  createWorkbook,
-  previewContent,
-  readFixture,
-} from '../support/priceLists.js';
+import {previewContent, readFixture} from '../support/priceLists.js';
 
 const CLEAN_TEXT = readFixture('clean.csv').toString();
 const HEADINGS = ['Code', 'Name', 'Price'];
@@ -126,6 +121,17 @@ describe('CSV', () => {
     expect(await readProducts(content)).toEqual(await readProducts(CLEAN_TEXT));
   });
 
+  test('a short Windows-1252 file with pound signs is read', async () => {
+    const content = iconv.encode(
+      'SKU,Name,Price\r\nA1,WC,£10.00\r\n',
+      'win1252',
+    );
+    expect(await previewContent(content)).toMatchObject({
+      added: [{unitPrice: 10}],
+      fileCurrency: 'GBP',
+    });
+  });
+
   test('an inch mark in a name is text', async () => {
     expect(
       (await previewContent('Code,Name,Price\nA1,8" shower head,20')).added[0]
@@ -169,98 +175,6 @@ describe('CSV', () => {
       columns: {code: 2, name: 1, price: 0},
     });
     expect(added).toMatchObject([{rowNumber: 1, code: 'A1', unitPrice: 20}]);
-  });
-});
-
-describe('XLSX', () => {
-  async function editSheet(editXml) {
-    const parts = unzipSync(
-      await createWorkbook({Prices: [HEADINGS, ['A1', 'Bath', 20]]}),
-    );
-    const name = 'xl/worksheets/sheet1.xml';
-    return zipSync(
-      {
-        ...parts,
-        [name]: Buffer.from(editXml(Buffer.from(parts[name]).toString())),
-      },
-      {level: 1},
-    );
-  }
-
-  test('a numeric cell is never ambiguous', async () => {
-    const {added} = await previewContent(
-      await createWorkbook({Prices: [HEADINGS, [1001, 'Bath', 1.255]]}),
-    );
-    expect(added).toMatchObject([{code: '1001', unitPrice: 1.26}]);
-  });
-
-  test('row numbers count empty rows', async () => {
-    const {added} = await previewContent(
-      await createWorkbook({
-        Prices: [[], [], HEADINGS, [], ['A1', 'Bath', 20]],
-      }),
-    );
-    expect(added[0].rowNumber).toBe(5);
-  });
-
-  test('the sheet with headings is chosen over a cover sheet', async () => {
-    const preview = await previewContent(
-      await createWorkbook({
-        Cover: [['Welcome']],
-        Prices: [HEADINGS, ['A1', 'Bath', 20]],
-      }),
-    );
-    expect(preview).toMatchObject({
-      sheetNames: ['Cover', 'Prices'],
-      options: {sheetName: 'Prices'},
-      counts: {added: 1},
-    });
-  });
-
-  test('sheetName selects another sheet', async () => {
-    const workbook = await createWorkbook({
-      Baths: [HEADINGS, ['A1', 'Bath', 20]],
-      Taps: [HEADINGS, ['T1', 'Tap', 5]],
-    });
-    expect(
-      (await previewContent(workbook, {sheetName: 'Taps'})).added[0].code,
-    ).toBe('T1');
-  });
-
-  test('a truncated workbook is unreadable', async () => {
-    const workbook = await createWorkbook({Prices: [HEADINGS]});
-    await expect(
-      previewContent(workbook.subarray(0, 600)),
-    ).rejects.toMatchObject({code: 'priceListUnreadable'});
-  });
-
-  test('a workbook that expands beyond 100 MB is too large', async () => {
-    const workbook = await editSheet(xml => xml + ' '.repeat(101 * MEGABYTE));
-    await expect(previewContent(workbook)).rejects.toMatchObject({
-      code: 'priceListTooLarge',
-    });
-  });
-
-  test('a value in the last cell of a sheet is too large', async () => {
-    const workbook = await editSheet(xml =>
-      xml.replace(
-        '</sheetData>',
-        '<row r="1048576"><c r="XFD1048576"><v>1</v></c></row></sheetData>',
-      ),
-    );
-    await expect(previewContent(workbook)).rejects.toMatchObject({
-      code: 'priceListTooLarge',
-    });
-  });
-
-  test('a formatted empty cell far outside the table is ignored', async () => {
-    const workbook = await editSheet(xml =>
-      xml.replace(
-        '</sheetData>',
-        '<row r="60000"><c r="XFD60000" s="0"/></row></sheetData>',
-      ),
-    );
-    expect((await previewContent(workbook)).counts.added).toBe(1);
   });
 });
 

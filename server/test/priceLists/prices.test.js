@@ -124,6 +124,10 @@ describe('tiles', () => {
     });
   });
 
+  test('the heading "£/m²" names the price and its unit', async () => {
+    expect((await readProduct({...TILE, '£/m²': '25'})).unitPrice).toBe(36);
+  });
+
   test('a price without a unit is asked about', async () => {
     expect((await previewRow({...TILE, Price: '25'})).questions).toMatchObject([
       {option: 'tilePriceUnit'},

@@ -102,6 +102,30 @@ export function buildSnapshot(overrides) {
   };
 }
 
+/** Snapshot overrides that put `text` in every text field. */
+export function buildSnapshotWithText(text) {
+  const {lines, orders} = buildSnapshot();
+  const textFields = {code: text, description: text};
+  return {
+    terms: text,
+    lines: [{...lines[0], ...textFields}],
+    orders: [
+      {
+        ...orders[0],
+        supplier: text,
+        lines: [
+          {
+            ...orders[0].lines[0],
+            ...textFields,
+            finish: text,
+            specialSize: text,
+          },
+        ],
+      },
+    ],
+  };
+}
+
 /** One record of every type except the settings, keyed by type, parents first. */
 export function buildDesign(projectOverrides) {
   const product = buildProduct();

@@ -1,7 +1,8 @@
 import {index, pgTable, primaryKey, uuid} from 'drizzle-orm/pg-core';
 import {bytes, dateTimestamp} from '../columns.js';
+import {referToRecord} from '../recordTables.js';
 import {userReference} from './accounts.js';
-import {projects, referToRecord} from './records.js';
+import {projects} from './records.js';
 
 /** One row for each file in IMAGE_DIRECTORY. */
 export const imageFiles = pgTable(

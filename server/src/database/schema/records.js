@@ -2,7 +2,6 @@ import {sql} from 'drizzle-orm';
 import {
   boolean,
   check,
-  foreignKey,
   index,
   integer,
   pgEnum,
@@ -21,9 +20,8 @@ import {
   isoTimestamp,
   jsonDocument,
 } from '../columns.js';
+import {defineRecordTable, referToRecord} from '../recordTables.js';
 import {userReference} from './accounts.js';
-
-// Every key starts with user_id, so a row cannot refer to another account's row.
 
 export const recordType = pgEnum('record_type', [
   'userSettings',
@@ -80,26 +78,6 @@ export const recordVersions = pgTable(
     index('record_versions_project').on(table.projectId, table.userId),
   ],
 );
-
-function defineRecordTable(name, columns, getConstraints = () => []) {
-  return pgTable(
-    name,
-    {userId: userReference(), id: uuid().notNull(), ...columns},
-    table => [
-      primaryKey({columns: [table.userId, table.id]}),
-      ...getConstraints(table),
-    ],
-  );
-}
-
-/** A foreign key from `column` to a record of the same account. */
-export function referToRecord(name, table, column, parentTable) {
-  return foreignKey({
-    name,
-    columns: [table.userId, column],
-    foreignColumns: [parentTable.userId, parentTable.id],
-  });
-}
 
 export const userSettings = defineRecordTable(
   'user_settings',
