@@ -13,6 +13,7 @@ import {
   selectPairedRangefinder,
 } from 'store/rangefinder/selectors';
 import {colors} from 'theme';
+import {AccountBanner} from '../SyncStatus/AccountBanner';
 import {DeviceSearch} from './DeviceSearch';
 import {PairedDevice} from './PairedDevice';
 import {styles} from './styles';
@@ -31,6 +32,7 @@ export function RangefinderPairingScreen({navigation}) {
   return (
     <Screen backgroundColor={colors.surface}>
       <ScreenHeader title={text.title} onBack={goBack} />
+      <AccountBanner />
       <ScrollView
         style={styles.scrollView}
         contentContainerStyle={styles.content}>

@@ -1,8 +1,7 @@
 import {Circle, G, Text} from 'react-native-svg';
 import {VARIANT_COLORS} from 'drawings/common/variants';
 import {colors, fonts} from 'theme';
-
-export const WALL_BADGE_RADIUS_PX = 13;
+import {WALL_BADGE_RADIUS_PX} from './badgeLayout';
 
 /** A wall's letter in a circle at a px point. variant is 'default', 'selected' or 'error'. */
 export function WallBadge({centre, label, variant}) {
