@@ -1,3 +1,6 @@
+import {readFile} from 'node:fs/promises';
+import {createId} from 'domain/ids';
+import {getTextureUrl} from 'domain/imageFiles';
 import {DEMO_ROOMS} from '../../dev/demo/rooms';
 import {layTile, openSurface, tapDrawing} from '../steps/tiling';
 import {test} from '../support/fixtures';
@@ -66,4 +69,45 @@ test('tiling a bare L-shaped room', async ({app, account, saveScreenshot}) => {
   await layTile(app, 'Oak');
   await app.tap('Herringbone', 'radio');
   await saveScreenshot('tiling-herringbone');
+});
+
+test('tiling an out-of-square room with a photographed tile', async ({
+  app,
+  account,
+  saveScreenshot,
+}) => {
+  const design = await account.seedProject({
+    shape: 'custom',
+    wallLengthsMm: [2400, 1900, 2560, 1896],
+    wallAnglesDeg: [94, 86, 89, 91],
+    tiles: [
+      {
+        shapeId: 'tileSlate',
+        walls: null,
+        layout: 'brickBond',
+        bondOffset: 'third',
+      },
+      {shapeId: 'tileWhiteGloss', walls: [0], orientation: 'vertical'},
+    ],
+  });
+  const product = design.productsById[design.tileAreas[1].productId];
+  const imageId = createId();
+  await account.client.http.post(
+    `/products/${product.id}/texture`,
+    await readFile('src/assets/textures/tileCalacatta.jpg'),
+    {
+      params: {imageId},
+      headers: {'Content-Type': 'image/jpeg'},
+    },
+  );
+  await account.client.putRecords('product', [
+    {...product, textureUrl: getTextureUrl(imageId)},
+  ]);
+  await app.signIn(account);
+  await app.openProject();
+  await openSurface(app, 'Floor');
+  await app.tap('Got it');
+  await saveScreenshot('tiling-out-of-square');
+  await app.tap('Wall A');
+  await saveScreenshot('tiling-photo');
 });

@@ -4,6 +4,8 @@
  * An axis is {sizeMm, jointMm, rowShift}: the tile's size in one direction and
  * the bond's offset in that direction. An edge is {positionMm, inward}, where
  * inward is +1 when the tiles lie towards larger coordinates and -1 otherwise.
+ * A point on an out-of-square wall concerns one row only, and adds `crossMm`,
+ * its coordinate on the other axis.
  */
 import {rotateVector, subtractVectors} from 'domain/geometry/vector';
 import {getTileSize} from './tileProduct';
@@ -12,6 +14,9 @@ const ROW_SHIFTS = {half: 1 / 2, third: 1 / 3};
 const EPSILON_MM = 0.05;
 /** A piece smaller than this fraction of its tile is a sliver. */
 const SLIVER_FRACTION = 1 / 3;
+/** A pattern leaves the centre line only to avoid a piece under this fraction of its tile. */
+const OFF_CENTRE_FRACTION = 1 / 8;
+const OFF_CENTRE_STEP_COUNT = 36;
 
 /** Returns an area's pattern without its origin. */
 export function getPatternShape(area, product) {
@@ -70,14 +75,15 @@ export function measureEdgePiece(
 
 function measureSmallestPiece(axis, originMm, edges) {
   const rowCount = axis.rowShift === 0 ? 1 : Math.round(1 / axis.rowShift);
+  const rowStepMm = axis.rowShift * (axis.sizeMm + axis.jointMm);
   let smallestMm = axis.sizeMm;
-  for (let row = 0; row < rowCount; row++) {
-    const rowOriginMm =
-      originMm + row * axis.rowShift * (axis.sizeMm + axis.jointMm);
-    for (const edge of edges) {
+  for (const edge of edges) {
+    const firstRow = edge.rowIndex ?? 0;
+    const lastRow = edge.rowIndex ?? rowCount - 1;
+    for (let row = firstRow; row <= lastRow; row++) {
       smallestMm = Math.min(
         smallestMm,
-        measureEdgePiece(axis, rowOriginMm, edge),
+        measureEdgePiece(axis, originMm + row * rowStepMm, edge),
       );
     }
   }
@@ -112,7 +118,31 @@ function getCentredCandidates({sizeMm, jointMm, rowShift}, edges) {
 }
 
 function findCentredOrigin(axis, edges) {
-  return findBestOrigin(axis, getCentredCandidates(axis, edges), edges);
+  const originMm = findBestOrigin(
+    axis,
+    getCentredCandidates(axis, edges),
+    edges,
+  );
+  if (
+    measureSmallestPiece(axis, originMm, edges) >=
+    axis.sizeMm * OFF_CENTRE_FRACTION
+  ) {
+    return originMm;
+  }
+  const stepMm = (axis.sizeMm + axis.jointMm) / OFF_CENTRE_STEP_COUNT;
+  const candidatesMm = Array.from(
+    {length: OFF_CENTRE_STEP_COUNT},
+    (_, step) => originMm + step * stepMm,
+  );
+  return findBestOrigin(axis, candidatesMm, edges);
+}
+
+/** Returns the index of the pattern's row that lies crossMm from its origin. */
+export function getRowIndex({angleDeg, widthMm, jointMm}, crossMm) {
+  // Turning the pattern by 90° numbers its rows from right to left.
+  return Math.floor(
+    (angleDeg === 0 ? crossMm : -crossMm) / (widthMm + jointMm),
+  );
 }
 
 /**
@@ -163,11 +193,20 @@ export function findPatternOrigin(shape, edges, ceilingHeightMm = null) {
     );
   }
   const axes = getGridAxes(shape);
+  const findAxisOrigin = (name, axisEdges) =>
+    isWall && name === 'y'
+      ? findCourseOrigin(axes.y, axisEdges, ceilingHeightMm)
+      : findCentredOrigin(axes[name], axisEdges);
+  const [rowName, tileName] = shape.angleDeg === 0 ? ['y', 'x'] : ['x', 'y'];
+  const rowOriginMm = findAxisOrigin(rowName, edges[rowName]);
+  const tileEdges = edges[tileName].map(edge =>
+    edge.crossMm === undefined
+      ? edge
+      : {...edge, rowIndex: getRowIndex(shape, edge.crossMm - rowOriginMm)},
+  );
   return {
-    x: findCentredOrigin(axes.x, edges.x),
-    y: isWall
-      ? findCourseOrigin(axes.y, edges.y, ceilingHeightMm)
-      : findCentredOrigin(axes.y, edges.y),
+    [rowName]: rowOriginMm,
+    [tileName]: findAxisOrigin(tileName, tileEdges),
   };
 }
 

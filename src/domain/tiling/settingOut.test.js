@@ -1,13 +1,10 @@
 import {applyChangesToDesign} from 'domain/design';
 import {putRecord} from 'domain/recordChanges';
-import {
-  OTHER_TILE_SHAPE_ID,
-  buildTiledDesign,
-  getWallId,
-} from '../../../dev/testing/tilingBuilders';
+import {buildTiledDesign, getWallId} from '../../../dev/testing/tilingBuilders';
 import {calculateConsumption} from './consumption';
 import {getTilePolygon, locateTile, toFacePoint} from './lattice';
-import {findCutPiece, getLocalPolygon} from './pieces';
+import {describePiece} from './pieceShape';
+import {findCutPiece, getRegionPieces} from './pieces';
 import {getSettingOutMarks} from './settingOutMarks';
 import {FLOOR, getSurfaceLayout} from './surfaceLayout';
 
@@ -72,14 +69,31 @@ describe('setting out', () => {
     );
   });
 
-  test('centres on the part of a wall that another tile leaves visible', () => {
+  test('centres on the part of a wall that a tile of another size leaves visible', () => {
     const region = getRegion({
       tiles: [
         {walls: [0]},
-        {walls: [0], shapeId: OTHER_TILE_SHAPE_ID, toOffsetMm: 1100},
+        {walls: [0], shapeId: 'tileMetroWhite', toOffsetMm: 1100},
       ],
     });
     expect(getLengths(getSettingOutMarks(region).x)).toEqual([350, 600, 350]);
+  });
+
+  test('follows a tapering wall row by row to avoid slivers', () => {
+    const region = getRegion(
+      {
+        wallLengthsMm: [2400, 1900, 2560, 1896],
+        wallAnglesDeg: [94, 86, 89, 91],
+        tiles: [
+          {walls: null, layout: 'brickBond', bondOffset: 'third', jointMm: 3},
+        ],
+      },
+      null,
+    );
+    const pieceWidths = getRegionPieces(region).cutPieces.map(
+      piece => describePiece(piece, region.pattern).widthMm,
+    );
+    expect(Math.min(...pieceWidths)).toBeGreaterThan(50);
   });
 
   test('a shift moves the edge cuts', () => {
@@ -145,8 +159,9 @@ describe('pieces', () => {
       tiles: [{walls: [0]}],
     });
     expect(
-      getLocalPolygon(findCutPiece(region, {x: 50, y: 2000})).contour,
-    ).toHaveLength(6);
+      describePiece(findCutPiece(region, {x: 50, y: 2000}), region.pattern)
+        .kind,
+    ).toBe('notched');
   });
 
   test('a whole tile is not a cut piece', () => {

@@ -1,7 +1,7 @@
 import {isPointInPolygons} from './pieces';
 import {getRayDistanceToSegment} from 'domain/geometry/segment';
 import {toFacePoint} from './lattice';
-import {getGridAxes, measureEdgePiece} from './settingOut';
+import {getGridAxes, getRowIndex, measureEdgePiece} from './settingOut';
 
 const EPSILON_MM = 0.05;
 
@@ -16,7 +16,7 @@ function findTileStart(
   const index = round(
     (positionMm - originMm - jointMm / 2 - EPSILON_MM) / pitchMm,
   );
-  return {index, positionMm: originMm + jointMm / 2 + index * pitchMm};
+  return originMm + jointMm / 2 + index * pitchMm;
 }
 
 /** Divides a row into its first cut, its whole tiles and its last cut: {fromMm, toMm, tileCount}. */
@@ -67,25 +67,27 @@ function findGridStart({pattern}, axes, target, roundY) {
   // In a bond each row has its own origin, so the row is chosen before the tile.
   const [rowName, tileName] = pattern.angleDeg === 0 ? ['y', 'x'] : ['x', 'y'];
   const round = {x: Math.round, y: roundY};
-  const row = findTileStart(
+  const rowStartMm = findTileStart(
     axes[rowName],
     pattern.origin[rowName],
     target[rowName],
     round[rowName],
   );
-  // Turning the pattern by 90° numbers its rows from right to left.
-  const rowIndex = pattern.angleDeg === 0 ? row.index : -row.index - 1;
+  const rowIndex = getRowIndex(
+    pattern,
+    rowStartMm + pattern.widthMm / 2 - pattern.origin[rowName],
+  );
   const rowOriginMm =
     pattern.origin[tileName] +
     rowIndex * pattern.rowShift * (pattern.lengthMm + pattern.jointMm);
-  const tile = findTileStart(
+  const tileStartMm = findTileStart(
     axes[tileName],
     rowOriginMm,
     target[tileName],
     round[tileName],
   );
   return {
-    start: {[rowName]: row.positionMm, [tileName]: tile.positionMm},
+    start: {[rowName]: rowStartMm, [tileName]: tileStartMm},
     origin: {...pattern.origin, [tileName]: rowOriginMm},
   };
 }

@@ -3,6 +3,7 @@
  * pattern, bounds}. A face's zones run from lowest to highest.
  */
 import {doBoundsOverlap, getBounds} from 'domain/geometry/polygon';
+import {getWallPoint} from 'domain/room/outline';
 import {createBoundsPolygon, subtractPolygons} from './clipping';
 import {
   findPatternOrigin,
@@ -21,6 +22,7 @@ import {
 
 /** The cosine within which a wall counts as parallel to a row of floor tiles. */
 const PARALLEL_COSINE = 0.99;
+const TAPER_SAMPLE_COUNT = 16;
 
 function createZone({area, product, shape, bounds}, origin) {
   return {
@@ -40,21 +42,36 @@ function resolveArea(design, area, bounds) {
   return {area, product, bounds, shape: getPatternShape(area, product)};
 }
 
-/** Both ends of a wall are edges, since an out-of-square wall's cuts taper. */
+/** The cuts along an out-of-square wall taper, so it is sampled at several points. */
+function getWallEdges(wall, axis, crossAxis) {
+  const inward = Math.sign(wall.inwardNormal[axis]);
+  if (wall.direction[axis] === 0) {
+    return [{positionMm: wall.start[axis], inward}];
+  }
+  return Array.from({length: TAPER_SAMPLE_COUNT}, (_, index) => {
+    const point = getWallPoint(
+      wall,
+      (wall.lengthMm * index) / (TAPER_SAMPLE_COUNT - 1),
+    );
+    return {positionMm: point[axis], inward, crossMm: point[crossAxis]};
+  });
+}
+
+/** Returns the walls that run with the rows, and the room's extremes where no such wall faces that way. */
 function getFloorEdges(outline) {
-  const boundsEdges = getBoundsEdges(outline.bounds);
-  const getEdges = axis => [
-    ...boundsEdges[axis],
-    ...outline.walls
+  const getEdges = (axis, crossAxis) => {
+    const edges = outline.walls
       .filter(wall => Math.abs(wall.inwardNormal[axis]) > PARALLEL_COSINE)
-      .flatMap(wall =>
-        [wall.start, wall.end].map(point => ({
-          positionMm: point[axis],
-          inward: Math.sign(wall.inwardNormal[axis]),
-        })),
+      .flatMap(wall => getWallEdges(wall, axis, crossAxis));
+    const extremes = getBoundsEdges(outline.bounds)[axis];
+    return [
+      ...edges,
+      ...extremes.filter(
+        ({inward}) => !edges.some(edge => edge.inward === inward),
       ),
-  ];
-  return {x: getEdges('x'), y: getEdges('y')};
+    ];
+  };
+  return {x: getEdges('x', 'y'), y: getEdges('y', 'x')};
 }
 
 export function getFloorZones(design) {

@@ -10,10 +10,13 @@ import {getSettingOutMarks} from 'domain/tiling/settingOutMarks';
 import {getSurfaceLayout} from 'domain/tiling/surfaceLayout';
 import {fitViewport, toModelPoint, toScreenPoint} from '../common/viewport';
 import {fitRoomViewport} from '../room/roomViewport';
+import {isRectangle} from '../room/wallDimensions';
 
 export const FACE_GAP_MM = 180;
 const WALL_PADDING_PX = {top: 48, right: 28, bottom: 48, left: 76};
 const FLOOR_PADDING_PX = {top: 48, right: 72, bottom: 72, left: 48};
+// Every wall of an irregular room is dimensioned, so its cuts take a second row.
+const IRREGULAR_FLOOR_PADDING_PX = {...FLOOR_PADDING_PX, right: 88, bottom: 88};
 const NO_OFFSET = {x: 0, y: 0};
 
 /** An obstacle's sides and top cannot be seen straight on, so they are unfolded to the right of the wall. */
@@ -68,7 +71,12 @@ export function fitSheetViewport(sheet, size) {
   const {outline, openings} = sheet.design;
   return sheet.wall
     ? fitViewport(getSheetBounds(sheet), size, WALL_PADDING_PX)
-    : fitRoomViewport(outline, openings, size, FLOOR_PADDING_PX);
+    : fitRoomViewport(
+        outline,
+        openings,
+        size,
+        isRectangle(outline) ? FLOOR_PADDING_PX : IRREGULAR_FLOOR_PADDING_PX,
+      );
 }
 
 export function toSheetScreenPoint(sheet, viewport, {x, y}) {
