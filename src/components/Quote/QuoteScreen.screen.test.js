@@ -3,56 +3,16 @@ import {putRecord} from 'domain/recordChanges';
 import {ROUTES} from 'navigation/routes';
 import {undoDesignEdit} from 'store/design/actions';
 import {writeRecords} from 'store/records/actions';
-import {
-  selectProductsById,
-  selectQuote,
-  selectUserSettings,
-} from 'store/records/selectors';
-import {createSignedInStore} from '../../../dev/testing/createSignedInStore';
+import {selectProductsById, selectUserSettings} from 'store/records/selectors';
 import {
   buildPricedDesign,
-  buildTwoBasinSpec,
   findProduct,
   SHORTFALL_SPEC,
 } from '../../../dev/testing/pricingBuilders';
-import {
-  layOutMeasuredViews,
-  renderScreen,
-} from '../../../dev/testing/renderScreen';
-import {QuoteScreen} from './QuoteScreen';
+import {buildBasinDesign, renderQuote} from '../../../dev/testing/renderQuote';
+import {layOutMeasuredViews} from '../../../dev/testing/renderScreen';
 
 const FINALISE = 'Ready for desktop printing';
-
-/** Two basins at `unitPrice`; the default subtotal is 1000.00. */
-function buildBasinDesign({unitPrice = 500, secondBasin} = {}) {
-  return buildPricedDesign(buildTwoBasinSpec(secondBasin), {
-    basinPedestal: {name: 'Basin', unitPrice, costPrice: 321},
-  });
-}
-
-async function renderQuote(design = buildBasinDesign(), storeOptions) {
-  const {projectId} = design;
-  const {store, services} = await createSignedInStore({
-    designs: [design],
-    ...storeOptions,
-  });
-  const {getCurrentRoute} = renderScreen(QuoteScreen, {
-    store,
-    services,
-    routeName: ROUTES.QUOTE,
-    params: {projectId},
-  });
-  return {
-    design,
-    store,
-    getCurrentRoute,
-    getQuote: () => selectQuote(store.getState(), projectId),
-    dispatch: action =>
-      act(() => {
-        store.dispatch(action);
-      }),
-  };
-}
 
 const pressButton = name =>
   act(async () => fireEvent.press(screen.getByRole('button', {name})));
