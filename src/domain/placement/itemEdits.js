@@ -1,6 +1,7 @@
 /** Edits of what an item is: its size, finish and product. Each returns a proposal; see proposals.js. */
 import {clampValue, getDistance, scaleVector} from 'domain/geometry/vector';
 import {getShape} from 'domain/catalogue/shapes';
+import {NUMBER_RANGES} from 'domain/fieldLimits';
 import {putRecord, removeRecord} from 'domain/recordChanges';
 import {getChildren, getFamily, realignChild} from './family';
 import {createPose, toPlanPoint} from './frame';
@@ -84,7 +85,11 @@ export function resizeItem(design, itemId, field, sizeMm) {
   const item = findItem(design.items, itemId);
   const clampedSizeMm = Math.max(
     getMinSize(item),
-    Math.min(sizeMm, getMaxSize(design, item, field)),
+    Math.min(
+      sizeMm,
+      getMaxSize(design, item, field),
+      NUMBER_RANGES.productDimensionMm.max,
+    ),
   );
   const override =
     clampedSizeMm === item.product?.[field] ? null : clampedSizeMm;
