@@ -30,9 +30,6 @@ export async function renderQuote(design = buildBasinDesign(), storeOptions) {
     store,
     getCurrentRoute,
     getQuote: () => selectQuote(store.getState(), projectId),
-    dispatch: action =>
-      act(() => {
-        store.dispatch(action);
-      }),
+    dispatch: action => act(async () => store.dispatch(action)),
   };
 }

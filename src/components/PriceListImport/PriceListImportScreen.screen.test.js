@@ -63,12 +63,12 @@ async function renderImport({isOnline = true, sizeBytes = 100, handlers} = {}) {
     documentPicker: {pickDocument: async () => file},
   });
   const {store} = await createSignedInStore({services});
-  services.network.setIsOnline(isOnline);
   renderScreen(PriceListImportScreen, {
     store,
     services,
     routeName: ROUTES.PRICE_LIST_IMPORT,
   });
+  await act(async () => services.network.setIsOnline(isOnline));
   return {
     findRequests: route => requests.filter(request => request.route === route),
   };

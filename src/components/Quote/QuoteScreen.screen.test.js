@@ -17,11 +17,11 @@ const FINALISE = 'Ready for desktop printing';
 const pressButton = name =>
   act(async () => fireEvent.press(screen.getByRole('button', {name})));
 const typeText = (label, text) =>
-  fireEvent.changeText(screen.getByLabelText(label), text);
+  act(async () => fireEvent.changeText(screen.getByLabelText(label), text));
 const getTotal = amount => screen.getByLabelText(`Total ${amount}`);
 
-function changeBasinPrice({design, dispatch}, unitPrice) {
-  dispatch(
+async function changeBasinPrice({design, dispatch}, unitPrice) {
+  await dispatch(
     writeRecords([
       putRecord('product', {
         ...findProduct(design, 'basinPedestal'),
@@ -34,21 +34,25 @@ function changeBasinPrice({design, dispatch}, unitPrice) {
 describe('discount and tax', () => {
   test('a discount typed with a comma updates the total', async () => {
     await renderQuote();
-    typeText('Discount', '12,5');
+    await typeText('Discount', '12,5');
     expect(getTotal('£1,050.00')).toBeOnTheScreen();
   });
 
   test('typing past 100% leaves no partial discount, and blocks finalising', async () => {
     const {getQuote} = await renderQuote();
-    ['1', '15', '150'].forEach(text => typeText('Discount', text));
+    for (const text of ['1', '15', '150']) {
+      await typeText('Discount', text);
+    }
     expect(getQuote().discountPct).toBe(0);
     expect(screen.getByRole('button', {name: FINALISE})).toBeDisabled();
   });
 
   test('one typed value is one undo step', async () => {
     const {design, dispatch} = await renderQuote();
-    ['1', '15'].forEach(text => typeText('Discount', text));
-    dispatch(undoDesignEdit(design.projectId));
+    for (const text of ['1', '15']) {
+      await typeText('Discount', text);
+    }
+    await dispatch(undoDesignEdit(design.projectId));
     expect(screen.getByLabelText('Discount')).toHaveDisplayValue('0');
   });
 });
@@ -57,7 +61,7 @@ describe('additional lines', () => {
   async function addFittingLine(priceText) {
     await pressButton('Add a line');
     await pressButton('Fitting');
-    typeText('Unit price', priceText);
+    await typeText('Unit price', priceText);
     await pressButton('Add to quote');
   }
 
@@ -93,7 +97,7 @@ describe('additional lines', () => {
   test('closing a line with typed text asks first', async () => {
     await renderQuote();
     await pressButton('Add a line');
-    await act(async () => typeText('Description', 'Skip hire'));
+    await typeText('Description', 'Skip hire');
     await pressButton('Close');
     expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
   });
@@ -139,14 +143,14 @@ describe('status', () => {
   test('a later price change does not alter a quoted total', async () => {
     const context = await renderQuote();
     await pressButton('Mark as quoted');
-    changeBasinPrice(context, 600);
+    await changeBasinPrice(context, 600);
     expect(getTotal('£1,200.00')).toBeOnTheScreen();
   });
 
   test('a later currency change does not alter a quoted total', async () => {
     const {store, dispatch} = await renderQuote();
     await pressButton('Mark as quoted');
-    dispatch(
+    await dispatch(
       writeRecords([
         putRecord('userSettings', {
           ...selectUserSettings(store.getState()),
@@ -160,7 +164,7 @@ describe('status', () => {
   test('finalising a quoted project keeps the quoted prices', async () => {
     const context = await renderQuote();
     await pressButton('Mark as quoted');
-    changeBasinPrice(context, 600);
+    await changeBasinPrice(context, 600);
     await pressButton(FINALISE);
     expect(context.getQuote()).toMatchObject({
       status: 'finalised',
@@ -171,7 +175,7 @@ describe('status', () => {
   test('requoting takes the current prices', async () => {
     const context = await renderQuote();
     await pressButton('Mark as quoted');
-    changeBasinPrice(context, 600);
+    await changeBasinPrice(context, 600);
     await pressButton('Requote at today’s prices');
     expect(getTotal('£1,440.00')).toBeOnTheScreen();
   });
@@ -179,7 +183,7 @@ describe('status', () => {
   test('a line quoted without a price can take the price that the catalogue has since gained', async () => {
     const context = await renderQuote(buildBasinDesign({unitPrice: null}));
     await pressButton('Mark as quoted');
-    changeBasinPrice(context, 500);
+    await changeBasinPrice(context, 500);
     await pressButton('Set price');
     await pressButton('Save price');
     expect(getTotal('£1,200.00')).toBeOnTheScreen();
@@ -188,7 +192,7 @@ describe('status', () => {
   test('editing the discount returns a finalised quote to draft', async () => {
     const {getQuote} = await renderQuote();
     await pressButton(FINALISE);
-    typeText('Discount', '5');
+    await typeText('Discount', '5');
     expect(getQuote()).toMatchObject({
       status: 'draft',
       finalisedAt: null,
@@ -245,7 +249,7 @@ describe('checks before finalising', () => {
         name: 'Set price',
       }),
     );
-    typeText('Price each, before tax', '50');
+    await typeText('Price each, before tax', '50');
     await pressButton('Save price');
     await pressButton('Finalise');
     expect(
