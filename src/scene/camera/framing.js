@@ -1,4 +1,5 @@
 /** Rates how well a picture from a standing point would show the items. */
+import {getDistanceToBoundary} from 'domain/geometry/polygon';
 import {
   findSegmentIntersection,
   getRayDistanceToSegment,
@@ -6,15 +7,13 @@ import {
 import {
   clampValue,
   getDirection,
-  getDistance,
   getDotProduct,
   getUnitVector,
 } from 'domain/geometry/vector';
 import {STILL_ASPECT} from './poses';
 
 const FRAME_MARGIN = 0.96;
-const NEAR_ITEM_MM = 650;
-const CROPPED_NEAR_ITEM_PENALTY = 0.06;
+const NEAR_ITEM_MM = 900;
 
 /** Only an item above this height hides what is behind it. */
 const OCCLUDER_HEIGHT_MM = 1000;
@@ -73,6 +72,15 @@ function getFacingScore(item, position) {
   return clampValue(1 - 0.75 * Math.abs(cosine - 0.84) ** 1.3, 0.1, 1);
 }
 
+/** A cropped item spoils the picture more the nearer and the taller it is. */
+function getCroppingPenalty(item, position) {
+  const nearness = Math.max(
+    0,
+    1 - getDistanceToBoundary(position, item.footprint) / NEAR_ITEM_MM,
+  );
+  return nearness * (item.heightMm > OCCLUDER_HEIGHT_MM ? 0.4 : 0.1);
+}
+
 /** Returns each item's corners relative to the eye, with its value from there. */
 export function getSightings(position, eyeHeightMm, weightedItems, occluders) {
   return weightedItems.map(({item, weight}) => ({
@@ -80,7 +88,7 @@ export function getSightings(position, eyeHeightMm, weightedItems, occluders) {
       weight *
       getFacingScore(item, position) *
       getVisibility(item, position, occluders),
-    isNear: getDistance(item.centre, position) < NEAR_ITEM_MM,
+    croppingPenalty: getCroppingPenalty(item, position),
     corners: item.footprint.map(({x, y}) => ({
       x: x - position.x,
       y: y - position.y,
@@ -133,12 +141,14 @@ export function scoreFrame(sightings, forward, halfTangent, tilt) {
   const highest = (tilt + FRAME_MARGIN) * halfTangent;
   let score = 0;
   for (let index = 0; index < sightings.length; index++) {
-    const {value, isNear, corners, rises} = sightings[index];
+    const {value, croppingPenalty, corners, rises} = sightings[index];
     let framedCount = 0;
+    let isInView = false;
     for (let corner = 0; corner < corners.length; corner++) {
       const {x, y} = corners[corner];
       const depth = x * forward.x + y * forward.y;
       if (Math.abs(y * forward.x - x * forward.y) < depth * maxSideways) {
+        isInView = true;
         framedCount +=
           Number(rises[0] > depth * lowest) +
           Number(rises[1] > depth * lowest && rises[1] < depth * highest);
@@ -146,8 +156,7 @@ export function scoreFrame(sightings, forward, halfTangent, tilt) {
     }
     const share = framedCount / (2 * corners.length);
     score +=
-      value * share ** 2.2 -
-      (isNear && share > 0 && share < 0.75 ? CROPPED_NEAR_ITEM_PENALTY : 0);
+      value * share ** 2.2 - (isInView && share < 0.75 ? croppingPenalty : 0);
   }
   return score;
 }

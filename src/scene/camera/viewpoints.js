@@ -22,7 +22,7 @@ import {
   getHalfTangent,
   getWalkCamera,
 } from './poses';
-import {findStandingPoints} from './walking';
+import {findStandingPoints, getEntrancePose} from './walking';
 
 export const ROOM_VIEWPOINT = 'room';
 
@@ -31,8 +31,8 @@ const SUBJECTS = {
   [ROOM_VIEWPOINT]: {
     categories: [],
     heightMm: 1350,
-    focusMm: 980,
-    fovsDeg: [62, 72, 82],
+    focusMm: 940,
+    fovsDeg: [64, 76, 88],
   },
   bath: {
     categories: ['bath'],
@@ -55,8 +55,8 @@ const SUBJECTS = {
   wc: {
     categories: ['wc'],
     heightMm: 1050,
-    focusMm: 560,
-    fovsDeg: [52, 62, 72, 82],
+    focusMm: 480,
+    fovsDeg: [52, 64, 76, 88],
   },
 };
 
@@ -66,7 +66,7 @@ const WEIGHTS_BY_CATEGORY = {
   enclosure: 1.5,
   vanity: 2.5,
   basin: 1.5,
-  wc: 1.2,
+  wc: 1.8,
   mirror: 1.2,
   furniture: 1,
   showerFitting: 1,
@@ -81,6 +81,8 @@ const SUBJECT_REACH_MM = 450;
 const CONTEXT_SHARE = 0.12;
 const WIDE_LENS_PENALTY = 0.36;
 const CROWDING_PENALTY = 0.7;
+const ENTRANCE_HEADING_WEIGHT = 0.15;
+const ORBIT_HEADING_WEIGHT = 1.5;
 const OFF_CENTRE_PENALTY_PER_DEG = 0.004;
 const PREFERRED_SUBJECT_DISTANCE_MM = 1900;
 
@@ -114,6 +116,7 @@ function getWindowItems({openings, outline}) {
       centre: movePoint(getMidpoint(start, end), wall.inwardNormal, 10),
       footprint: [start, end],
       frame: {yAxis: wall.inwardNormal},
+      heightMm: opening.heightMm,
       bottomMm: opening.sillMm,
       topMm: opening.sillMm + opening.heightMm,
     };
@@ -139,7 +142,8 @@ function weighItems(items, subject) {
   return entries.map(({item, weight}) => ({item, weight: weight / total}));
 }
 
-function searchPose(design, viewpointId, preferredHeadingDeg) {
+/** `preference` is a `{headingDeg, weight}` that the view is drawn towards. */
+function searchPose(design, viewpointId, preference) {
   const {heightMm, focusMm, fovsDeg} = SUBJECTS[viewpointId];
   const {outline} = design;
   const subject = findSubjectItem(design.items, viewpointId);
@@ -179,9 +183,7 @@ function searchPose(design, viewpointId, preferredHeadingDeg) {
           Math.max(0, focusDistanceMm / PREFERRED_SUBJECT_DISTANCE_MM - 1)
         : (0.35 * depthMm) / diagonalMm;
       const headingScore =
-        preferredHeadingDeg === null
-          ? 0
-          : 1.5 * getUnitVector(headingDeg - preferredHeadingDeg).x;
+        preference.weight * getUnitVector(headingDeg - preference.headingDeg).x;
       for (const verticalFovDeg of fovsDeg) {
         const halfTangent = getHalfTangent(verticalFovDeg);
         const tilt = clampValue(
@@ -221,13 +223,19 @@ export function findViewpointPose(design, viewpointId) {
     posesByDesign.set(design, {});
   }
   const poses = posesByDesign.get(design);
-  poses[viewpointId] ??= searchPose(design, viewpointId, null);
+  poses[viewpointId] ??= searchPose(design, viewpointId, {
+    headingDeg: getEntrancePose(design).headingDeg,
+    weight: viewpointId === ROOM_VIEWPOINT ? ENTRANCE_HEADING_WEIGHT : 0,
+  });
   return poses[viewpointId];
 }
 
 /** Returns a good view from inside the room that looks roughly along `headingDeg`. */
 export function findInteriorPose(design, headingDeg) {
-  return searchPose(design, ROOM_VIEWPOINT, headingDeg);
+  return searchPose(design, ROOM_VIEWPOINT, {
+    headingDeg,
+    weight: ORBIT_HEADING_WEIGHT,
+  });
 }
 
 /** Returns `{id, camera}` for every viewpoint of `design`, framed for a still. */

@@ -37,6 +37,16 @@ function getPictureOffset(
   return z < 1 ? Math.max(Math.abs(x), Math.abs(y - shiftY)) : Infinity;
 }
 
+test('the whole-room view of a cloakroom faces away from its door', () => {
+  expect(
+    Math.sin(
+      (findViewpointPose(buildDemoDesign('cloakroom'), 'room').headingDeg *
+        Math.PI) /
+        180,
+    ),
+  ).toBeLessThan(-0.5);
+});
+
 test('only the fixtures in the design have viewpoints', () => {
   expect(getViewpointIds(buildDemoDesign('cloakroom'))).toEqual([
     'room',

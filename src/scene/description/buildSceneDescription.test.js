@@ -263,7 +263,7 @@ describe('tiles', () => {
       withProductFields(design, design.tileAreas[0].productId, photoFields),
     );
     const {colour, pattern} = castRay(description, [1, 1, 1], BACK).material;
-    expect(pattern.texture).toBeNull();
+    expect(pattern).toMatchObject({texture: null, tiles: {toneVariation: 0}});
     expect(new Set(colour).size).toBe(1);
   });
 });

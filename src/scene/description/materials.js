@@ -192,8 +192,15 @@ export function createTileMaterial(
   axes,
   textureUris,
 ) {
-  const {colour, textureId, isPhotoRotated, sheen, toneVariation, waviness} =
-    getTileAppearance(product);
+  const {
+    colour,
+    textureId,
+    imageId,
+    isPhotoRotated,
+    sheen,
+    toneVariation,
+    waviness,
+  } = getTileAppearance(product);
   const uri = textureUris[product.id];
   const genericTexture = textureId
     ? getRepeatingTexture(TEXTURES[textureId])
@@ -213,7 +220,7 @@ export function createTileMaterial(
         joint: pattern.jointMm * METRES_PER_MM,
         rowShift: pattern.rowShift,
         groutColour: toAlbedo(groutColour),
-        toneVariation,
+        toneVariation: imageId && !uri ? 0 : toneVariation,
         tilt: 0.006 + 0.04 * waviness,
       },
     }),

@@ -101,6 +101,7 @@ export function createLiveRenderer(
       ...Object.fromEntries(surfaceValues),
       ...view,
     });
+    room.cutFaces.visible = Boolean(view.hiddenMask);
     renderer.setClearColor(colours.background);
     renderer.clear();
     drawList(renderer, room.list);
@@ -193,14 +194,17 @@ export function createLiveRenderer(
       const description = addCutFaces(roomDescription, design, colours);
       const merged = mergeMeshes(description, design.outline);
       const {geometries} = merged;
+      const cutFaces = new Mesh(geometries.cutFaces, opaqueMaterial);
       disposeRoom();
       room = {
         design,
         description,
         geometries,
         mirrors: findMirrorPlanes(description, design.outline),
+        cutFaces,
         list: createDrawList([
           new Mesh(geometries.opaque, opaqueMaterial),
+          cutFaces,
           new Mesh(geometries.glass, glassMaterial),
         ]),
       };

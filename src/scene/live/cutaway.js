@@ -85,6 +85,7 @@ export function addCutFaces(
   {capColour, sideColour},
 ) {
   const inner = outline.vertices;
+  const behindFace = offsetPolygon(inner, SURFACE_GAP_MM);
   const outer = offsetPolygon(inner, WINDOW_DEPTH_MM);
   const wallRange = [-SURFACE_GAP_MM, room.ceilingHeightMm];
   const walls = outline.walls.map(({id}, index) => {
@@ -96,7 +97,7 @@ export function addCutFaces(
         room.ceilingHeightMm,
       ),
       sides: [index, next].map(corner =>
-        createSide(inner[corner], outer[corner], wallRange),
+        createSide(behindFace[corner], outer[corner], wallRange),
       ),
     };
   });
@@ -130,6 +131,7 @@ export function addCutFaces(
         wallId,
         plane: null,
         isContent: false,
+        isCutFace: true,
       })),
   );
   return {

@@ -135,7 +135,7 @@ function createChartGeometry(charts) {
 
 /**
  * Merges a description's meshes into a few geometries over one set of vertices,
- * so that the whole room takes two draw calls.
+ * so that the whole room takes three draw calls.
  */
 export function mergeMeshes({meshes, materials}, outline) {
   const {charts, rowCount} = layOutCharts([
@@ -197,7 +197,10 @@ export function mergeMeshes({meshes, materials}, outline) {
       height: rowCount + Math.ceil(vertexCount / LIGHTMAP_WIDTH),
     },
     geometries: {
-      opaque: select(({material}) => material.kind !== 'glass'),
+      opaque: select(
+        ({mesh, material}) => material.kind !== 'glass' && !mesh.isCutFace,
+      ),
+      cutFaces: select(({mesh}) => mesh.isCutFace),
       glass: select(({material}) => material.kind === 'glass'),
       contents: select(entry => castsShadow(entry) && entry.mesh.isContent),
       joinery: select(entry => castsShadow(entry) && !entry.mesh.isContent),
