@@ -16,7 +16,7 @@ import {canvasStyles as styles} from './canvasStyles';
 
 const SNAP_THRESHOLD_PX = 9;
 /** The bottom handle is off centre, where the start point would be beneath it. */
-const POSITION_ALONG_EDGE = {minX: 0.5, maxX: 0.5, minY: 0.9, maxY: 0.5};
+const POSITION_ALONG_EDGE = {minX: 0.5, maxX: 0.5, minY: 0.15, maxY: 0.5};
 
 /** A handle that drags one edge of a wall area along its `track`. onMove is called once, on release. */
 export function EdgeHandle({edge, bounds, track, viewport, style, onMove}) {

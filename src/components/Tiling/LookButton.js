@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import SwatchBook from 'lucide-react-native/icons/swatch-book';
+import Palette from 'lucide-react-native/icons/palette';
 import {Button} from 'common/Button/Button';
 import strings from 'localization/en';
 import {ROUTES} from 'navigation/routes';
@@ -9,7 +9,7 @@ export function LookButton({editor: {design, isReadOnly}}) {
   return (
     <Button
       variant="secondary"
-      icon={SwatchBook}
+      icon={Palette}
       label={strings.tiling.chooseLook}
       disabled={isReadOnly}
       onPress={() =>

@@ -10,8 +10,9 @@ import {
   getByGestureTestId,
 } from 'react-native-gesture-handler/jest-utils';
 import {scheduleOnRN} from 'react-native-worklets';
+import {putRecord} from 'domain/recordChanges';
 import {ROUTES} from 'navigation/routes';
-import {undoDesignEdit} from 'store/design/actions';
+import {applyDesignEdit, undoDesignEdit} from 'store/design/actions';
 import {selectDesign} from 'store/design/selectors';
 import {createSignedInStore} from '../../../dev/testing/createSignedInStore';
 import {findPlainCalls} from '../../../dev/testing/findPlainCalls';
@@ -38,6 +39,8 @@ async function renderTiling(spec, storeOptions) {
     services,
   });
   return {
+    design,
+    store,
     services,
     getCurrentRoute,
     getAreas: () => selectDesign(store.getState(), projectId).tileAreas,
@@ -65,6 +68,22 @@ test('the summary shows area, tiles and boxes', async () => {
   expect(screen.getByRole('button', {name: /This wall/})).toHaveTextContent(
     /4\.80 m².*30 tiles.*4 boxes/,
   );
+});
+
+test('undoing a door restores the tile count', async () => {
+  const {design, store, undo} = await renderTiling(TILED_WALL);
+  const [door] = buildTiledDesign({
+    openings: [{type: 'door', wall: 0, offsetMm: 100}],
+  }).openings;
+  const changes = [
+    putRecord('opening', {...door, wallId: design.room.walls[0].id}),
+  ];
+  act(() =>
+    store.dispatch(applyDesignEdit({projectId: design.projectId, changes})),
+  );
+  expect(screen.getByText('21 tiles')).toBeOnTheScreen();
+  undo();
+  expect(screen.getByText('30 tiles')).toBeOnTheScreen();
 });
 
 test('the working is shown on request', async () => {

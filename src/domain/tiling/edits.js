@@ -1,12 +1,12 @@
 /** Tiling edits. Each returns record changes for applyDesignEdit. */
 import {createId} from 'domain/ids';
 import {putRecord, removeRecord} from 'domain/recordChanges';
+import {adoptShifts, findAlignedAreas} from './alignedAreas';
 import {
   GROUT_COLOURS,
   findNearestGroutColour,
   getTileAppearance,
 } from './appearance';
-import {getColumnKey, getCourseKey, getPatternShape} from './settingOut';
 import {getNetArea, getSurfaceLayout} from './surfaceLayout';
 import {
   FLOOR,
@@ -14,7 +14,6 @@ import {
   getAreaBounds,
   getAreaExtentFields,
   getSurfaceAreas,
-  getSurfaceIds,
   getWallBounds,
 } from './tileAreas';
 import {getTileSize, isSheetProduct} from './tileProduct';
@@ -50,39 +49,6 @@ function getProductFields(product, layout, defaultWastePct) {
     orientation: tileHeightMm > tileWidthMm ? 'vertical' : 'horizontal',
     jointMm: isSheetProduct(product) ? 0 : DEFAULT_JOINT_MM,
     wastePct: getInitialWastePct(product, layout, defaultWastePct),
-  };
-}
-
-/** Returns the other wall areas that share the area's courses, and those that share its vertical joints. */
-function findAlignedAreas(design, area, product) {
-  const shape = getPatternShape(area, product);
-  const others = getSurfaceIds(design)
-    .filter(surfaceId => surfaceId !== FLOOR && area.surface !== FLOOR)
-    .flatMap(surfaceId => getSurfaceAreas(design, surfaceId))
-    .filter(other => other.id !== area.id);
-  const hasSameKey = (other, getKey) =>
-    getKey(getPatternShape(other, design.productsById[other.productId])) ===
-    getKey(shape);
-  return {
-    courseAreas: others.filter(other => hasSameKey(other, getCourseKey)),
-    columnAreas: others.filter(
-      other =>
-        other.surface === area.surface && hasSameKey(other, getColumnKey),
-    ),
-  };
-}
-
-/** Gives the area the shifts of the areas that it has to line up with. */
-function adoptShifts(
-  design,
-  area,
-  product = design.productsById[area.productId],
-) {
-  const {courseAreas, columnAreas} = findAlignedAreas(design, area, product);
-  return {
-    ...area,
-    shiftXMm: (columnAreas[0] ?? area).shiftXMm,
-    shiftYMm: (courseAreas[0] ?? area).shiftYMm,
   };
 }
 

@@ -3,11 +3,13 @@
  * in mm to a list of [style, pathData], drawn in order from the top-left corner.
  * The item's back is at the top of `plan` and at the left of `side`.
  */
-import * as bathing from './bathing';
+import * as baths from './baths';
+import * as brassware from './brassware';
 import * as fittings from './fittings';
 import * as furniture from './furniture';
 import {formatHatch, formatInset} from './paths';
 import * as sanitaryware from './sanitaryware';
+import * as showers from './showers';
 
 const OBSTACLE_HATCH_SPACING_MM = 70;
 
@@ -30,22 +32,22 @@ export const SYMBOLS_BY_SHAPE_ID = {
     front: ({width, height}) => drawObstacle(width, height),
     side: ({depth, height}) => drawObstacle(depth, height),
   },
-  bathSingleEnded: bathing.singleEndedBath,
-  bathDoubleEnded: bathing.doubleEndedBath,
-  bathFreestanding: bathing.freestandingBath,
-  bathCompact: bathing.singleEndedBath,
-  bathShower: bathing.showerBath,
-  traySquare: bathing.squareTray,
-  trayCompact: bathing.squareTray,
-  trayRectangular: bathing.rectangularTray,
-  trayWalkIn: bathing.walkInTray,
-  trayQuadrant: bathing.quadrantTray,
-  enclosureSquare: bathing.hingedEnclosure,
-  enclosureCompact: bathing.hingedEnclosure,
-  enclosureRectangular: bathing.slidingEnclosure,
-  enclosureQuadrant: bathing.quadrantEnclosure,
-  walkInPanel: bathing.walkInPanel,
-  bathScreen: bathing.bathScreen,
+  bathSingleEnded: baths.singleEndedBath,
+  bathDoubleEnded: baths.doubleEndedBath,
+  bathFreestanding: baths.freestandingBath,
+  bathCompact: baths.singleEndedBath,
+  bathShower: baths.showerBath,
+  traySquare: showers.squareTray,
+  trayCompact: showers.squareTray,
+  trayRectangular: showers.rectangularTray,
+  trayWalkIn: showers.walkInTray,
+  trayQuadrant: showers.quadrantTray,
+  enclosureSquare: showers.hingedEnclosure,
+  enclosureCompact: showers.hingedEnclosure,
+  enclosureRectangular: showers.slidingEnclosure,
+  enclosureQuadrant: showers.quadrantEnclosure,
+  walkInPanel: showers.walkInPanel,
+  bathScreen: showers.bathScreen,
   basinPedestal: sanitaryware.pedestalBasin,
   basinWallHung: sanitaryware.wallHungBasin,
   basinCountertop: sanitaryware.countertopBasin,
@@ -69,12 +71,12 @@ export const SYMBOLS_BY_SHAPE_ID = {
   mirrorCabinet: furniture.mirrorCabinet,
   towelRadiator: fittings.towelRadiator,
   towelRadiatorCompact: fittings.towelRadiator,
-  tapBasinMixer: fittings.basinMixer,
-  tapTallMixer: fittings.basinMixer,
-  tapWallMixer: fittings.wallMixer,
-  tapBathFiller: fittings.bathFiller,
-  showerRainSet: fittings.rainShower,
-  showerRiserRail: fittings.riserRail,
+  tapBasinMixer: brassware.basinMixer,
+  tapTallMixer: brassware.basinMixer,
+  tapWallMixer: brassware.wallMixer,
+  tapBathFiller: brassware.bathFiller,
+  showerRainSet: brassware.rainShower,
+  showerRiserRail: brassware.riserRail,
   towelRail: fittings.towelRail,
   toiletRollHolder: fittings.toiletRollHolder,
   robeHook: fittings.robeHook,
