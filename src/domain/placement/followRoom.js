@@ -36,11 +36,24 @@ function getNextOffset(bounds, span, nextSpan) {
   return clampValue(bounds.minX, nextSpan.min, nextSpan.max - widthMm);
 }
 
+function hasSameVertices({vertices}, {vertices: nextVertices}) {
+  return (
+    vertices.length === nextVertices.length &&
+    vertices.every(
+      ({x, y}, index) =>
+        x === nextVertices[index].x && y === nextVertices[index].y,
+    )
+  );
+}
+
 function getFollowingPose(item, outline, nextOutline) {
   const wall = findWall(outline, item.placement.wallId);
   const nextWall = findWall(nextOutline, item.placement.wallId);
   if (!wall || !nextWall) {
     return createPose(item.frame.origin, item.placement.rotation, null);
+  }
+  if (hasSameVertices(outline, nextOutline)) {
+    return {};
   }
   const frame = getWallFrame(wall);
   const bounds = getBounds(toLocalPolygon(frame, item.footprint));

@@ -1,9 +1,9 @@
 /** Edits that move an item with its whole family. Each returns a proposal; see proposals.js. */
+import {translatePolygon} from 'domain/geometry/polygon';
 import {
   addVectors,
   clampValue,
   getDotProduct,
-  movePoint,
   normaliseAngle,
   scaleVector,
   subtractVectors,
@@ -32,6 +32,7 @@ import {placeAgainstWall} from './tracks';
 
 // Between out-of-square walls, each correction leaves a smaller error.
 const DISTANCE_CORRECTION_COUNT = 3;
+const MIN_SLIDE_RATE = 0.5;
 /** A rotated item whose back is this near a wall, and as good as parallel to it, takes that wall. */
 const WALL_CONTACT_MM = 30;
 
@@ -72,51 +73,59 @@ export function dropItem(design, root, fields) {
   return proposeFamily(design, root, updateItem(root, fields, design.outline));
 }
 
-/** Returns the item's own axis that leads most directly away from `direction`. */
-function getSlideAxis({frame}, direction) {
-  // On a 45° wall both axes qualify, and the item stays against its wall.
-  const axis =
-    Math.abs(getDotProduct(frame.xAxis, direction)) > 0.7
-      ? frame.xAxis
-      : frame.yAxis;
-  return scaleVector(axis, -Math.sign(getDotProduct(axis, direction)));
+/**
+ * Returns {axis, rate}: the root's axis that leads away from the wall in `direction`, and how
+ * much the item's gap grows per millimetre along it. The axis along the root's back is preferred,
+ * so that an item stays against its own wall unless that is the wall being measured.
+ */
+function findSlideAxis(root, item, direction, outline) {
+  const gapMm = measureWallGap(item.footprint, direction, outline);
+  const [alongBack, towardsFront] = [root.frame.xAxis, root.frame.yAxis].map(
+    frameAxis => {
+      const axis = scaleVector(
+        frameAxis,
+        getDotProduct(frameAxis, direction) > 0 ? -1 : 1,
+      );
+      const probedGapMm = measureWallGap(
+        translatePolygon(item.footprint, axis),
+        direction,
+        outline,
+      );
+      return {axis, rate: probedGapMm - gapMm};
+    },
+  );
+  return alongBack.rate > MIN_SLIDE_RATE
+    ? alongBack
+    : {...towardsFront, rate: Math.max(towardsFront.rate, MIN_SLIDE_RATE)};
+}
+
+/** Returns `family`, slid until its member `itemId` is `distanceMm` from the wall or a wall stops it. */
+function slideFamily(family, itemId, {direction, distanceMm}, outline) {
+  const [root] = family;
+  const item = findItem(family, itemId);
+  const {axis, rate} = findSlideAxis(root, item, direction, outline);
+  const polygon = getFamilyPolygon(family);
+  const shiftMm = clampValue(
+    (distanceMm - measureWallGap(item.footprint, direction, outline)) / rate,
+    -measureWallGap(polygon, scaleVector(axis, -1), outline),
+    measureWallGap(polygon, axis, outline),
+  );
+  const nextRoot = containFamily(
+    {items: family, outline},
+    root,
+    shiftItem(root, scaleVector(axis, shiftMm), outline),
+  );
+  return updateFamily(family, root, nextRoot, outline);
 }
 
 /** Sets "From left wall" (direction LEFT) or "From back wall" (BACK), as far as the walls allow. */
 export function setWallDistance(design, itemId, direction, distanceMm) {
   const {items, outline} = design;
-  const item = findItem(items, itemId);
-  const root = getRootItem(items, item);
-  const axis = getSlideAxis(root, direction);
-  const familyPolygon = getFamilyPolygon(getFamily(items, root));
-  const minShiftMm = -measureWallGap(
-    familyPolygon,
-    scaleVector(axis, -1),
-    outline,
-  );
-  const maxShiftMm = measureWallGap(familyPolygon, axis, outline);
-
-  let shiftMm = 0;
+  let family = getFamily(items, getRootItem(items, findItem(items, itemId)));
   for (let count = 0; count < DISTANCE_CORRECTION_COUNT; count++) {
-    const footprint = item.footprint.map(point =>
-      movePoint(point, axis, shiftMm),
-    );
-    const errorMm = distanceMm - measureWallGap(footprint, direction, outline);
-    shiftMm = clampValue(
-      shiftMm - errorMm / getDotProduct(axis, direction),
-      minShiftMm,
-      maxShiftMm,
-    );
+    family = slideFamily(family, itemId, {direction, distanceMm}, outline);
   }
-  return proposeFamily(
-    design,
-    root,
-    containFamily(
-      design,
-      root,
-      shiftItem(root, scaleVector(axis, shiftMm), outline),
-    ),
-  );
+  return proposeItems(design, family);
 }
 
 function settleAgainstWall(item, outline) {

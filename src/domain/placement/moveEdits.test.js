@@ -1,4 +1,5 @@
 import {
+  CHAMFERED,
   L_SHAPE,
   OUT_OF_SQUARE,
   applyProposal,
@@ -56,6 +57,24 @@ describe('setWallDistance', () => {
       leftMm: 0,
       backMm: 400,
     });
+  });
+
+  test('the value is exact when a sloping side wall pushes the item across', () => {
+    const design = buildGenericDesign({
+      ...OUT_OF_SQUARE,
+      items: [{shapeId: 'vanityWallHung', wall: 0, offsetMm: 20}],
+    });
+    expect(getDistancesAfter(design, BACK, 1000).backMm).toBe(1000);
+  });
+
+  test('an item leaves a 45° wall when that is the wall being measured', () => {
+    const design = buildGenericDesign({
+      ...CHAMFERED,
+      items: [{shapeId: 'vanityWallHung', wall: 1, offsetMm: 400}],
+    });
+    expect(
+      Math.abs(getDistancesAfter(design, BACK, 200).backMm - 200),
+    ).toBeLessThanOrEqual(1);
   });
 
   test('another item refuses the value, and is named', () => {

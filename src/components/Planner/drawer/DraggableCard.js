@@ -11,7 +11,7 @@ import {styles} from './styles';
 
 const LIFT_DISTANCE_PX = 6;
 const SCROLL_DISTANCE_PX = 20;
-const HOLD_DURATION_MS = 300;
+const HOLD_DURATION_MS = 400;
 
 /**
  * Lets a drawer card be tapped, or dragged onto the canvas: upwards at once, or in any
