@@ -70,7 +70,7 @@ test('switching props off removes them from the scene', async () => {
   await renderRoomView();
   await press('Light and paint');
   fireEvent(
-    screen.getByRole('switch', {name: 'Towels and ornaments'}),
+    screen.getByLabelText('Towels and ornaments'),
     'valueChange',
     false,
   );

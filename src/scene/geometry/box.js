@@ -4,10 +4,15 @@ export const X_AXIS = 0;
 export const Y_AXIS = 1;
 export const Z_AXIS = 2;
 
+const MAX_SEGMENT_COUNT = 18;
+
 /** Returns the grid lines of one axis: the two ends, and the flat span between the edges. */
 function getGridLines(min, max, radius, maxEdge) {
   const length = max - min - 2 * radius;
-  const segmentCount = Math.max(1, Math.ceil(length / maxEdge));
+  const segmentCount = Math.min(
+    MAX_SEGMENT_COUNT,
+    Math.max(1, Math.ceil(length / maxEdge)),
+  );
   const lines = [min];
   for (let step = 0; step <= segmentCount; step++) {
     lines.push(min + radius + (length * step) / segmentCount);

@@ -55,14 +55,13 @@ function buildPan({width, depth}, seatTop, seatBack, getLowerSections) {
 }
 
 function getFloorStandingSections(outline, rimHeight) {
-  const foot = insetSection(outline, outline.right * 0.3, {
+  const foot = insetSection(outline, outline.right * 0.27, {
     back: 0,
-    front: outline.front - 135,
+    front: outline.front - 150,
   });
   return [
     foot,
-    insetSection(foot, -6, {back: 0, y: rimHeight * 0.25, fillet: 150}),
-    insetSection(outline, 4, {back: 0, y: rimHeight * 0.72, fillet: 150}),
+    insetSection(outline, 4, {back: 0, y: rimHeight * 0.62, fillet: 240}),
   ];
 }
 
