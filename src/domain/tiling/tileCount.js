@@ -1,5 +1,10 @@
 import Big from 'big.js';
 
+// Its division stops at the integer part and rounds up, which is exact and fast.
+const CeilingBig = Big();
+CeilingBig.DP = 0;
+CeilingBig.RM = Big.roundUp;
+
 function assertPositive(name, value) {
   if (!(value > 0)) {
     throw new RangeError(`${name} must be positive, received ${value}`);
@@ -22,10 +27,10 @@ export function calculateTileCount({
   const cellAreaMm2 = new Big(tileWidthMm)
     .plus(jointMm)
     .times(new Big(tileHeightMm).plus(jointMm));
-  return new Big(netAreaMm2)
+  return new CeilingBig(netAreaMm2)
     .times(new Big(wastePct).plus(100))
     .div(cellAreaMm2.times(100))
-    .round(0, Big.roundUp)
+
     .toNumber();
 }
 

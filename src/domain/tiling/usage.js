@@ -27,7 +27,7 @@ export function summariseProductUsage(product, netAreas) {
         sum.plus(new Big(area.wastePct).plus(100).times(netAreaMm2)),
       new Big(0),
     )
-    .div(100)
+    .times(0.01)
     .toNumber();
   return {
     productId: product.id,
