@@ -1,6 +1,7 @@
 import {OUT_OF_SQUARE} from '../dev/testing/placementSupport';
 import {
   dragCard,
+  findCard,
   getFloorBox,
   getFloorPoint,
   getPlanItem,
@@ -8,6 +9,7 @@ import {
   tapCard,
 } from './steps/planner';
 import {expect, test} from './support/fixtures';
+import {getPoint} from './support/touch';
 
 const ROOM = {wallLengthsMm: [2500, 1800, 2500, 1800]};
 const BATH = {shapeId: 'bathSingleEnded', wall: 0, offsetMm: 0};
@@ -150,4 +152,20 @@ test('a pinch zooms the plan, and Fit the room restores it', async ({
   await expect
     .poll(async () => (await getFloorBox(app)).width)
     .toBeCloseTo(fittedBox.width, 0);
+});
+
+test('a card released outside the plan adds nothing', async ({
+  app,
+  account,
+}) => {
+  await openPlanner(app, account, ROOM);
+  const card = await getPoint(await findCard(app, 'WC', 'Close-coupled WC'));
+  const ghost = app.page.getByTestId('drag-ghost');
+  await app.drag(
+    card,
+    {x: card.x, y: 20},
+    {beforeRelease: () => expect(ghost).toBeVisible()},
+  );
+  await expect(ghost).toBeHidden();
+  await expect(app.getButton('Undo')).toBeDisabled();
 });

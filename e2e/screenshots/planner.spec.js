@@ -107,3 +107,12 @@ test('conflicts and search', async ({app, account, saveScreenshot}) => {
   await app.tap('Swap product');
   await saveScreenshot('planner-swap');
 });
+
+test('plan in a low window', async ({app, account, saveScreenshot}) => {
+  await account.seedProject('enSuite');
+  await app.signIn(account);
+  await app.openProject();
+  await app.page.setViewportSize({width: 844, height: 390});
+  await getPlanItem(app, 'trayRectangular').waitFor();
+  await saveScreenshot('planner-low-window');
+});

@@ -8,6 +8,16 @@ const ZOOM_STEP = 1.5;
 const MIN_WIDE_CANVAS_PX = 600;
 const WIDE_PADDING = {top: 64, right: 76, bottom: 64, left: 76};
 const NARROW_PADDING = {top: 44, right: 40, bottom: 40, left: 40};
+const MIN_DIMENSIONED_HEIGHT_PX = 240;
+const LOW_PADDING = 8;
+
+/** A canvas that a keyboard has shrunk gives its height to the room, rather than to the dimensions around it. */
+function getPadding({width, height}) {
+  if (height < MIN_DIMENSIONED_HEIGHT_PX) {
+    return LOW_PADDING;
+  }
+  return width < MIN_WIDE_CANVAS_PX ? NARROW_PADDING : WIDE_PADDING;
+}
 
 /**
  * `viewport` is what the plan is drawn at. `liveViewport` follows a pinch or pan on the
@@ -17,13 +27,7 @@ const NARROW_PADDING = {top: 44, right: 40, bottom: 40, left: 40};
 export function usePlanViewport({outline, openings}, size) {
   const [userView, setUserView] = useState(null);
   const fittedViewport = useMemo(
-    () =>
-      fitRoomViewport(
-        outline,
-        openings,
-        size,
-        size.width < MIN_WIDE_CANVAS_PX ? NARROW_PADDING : WIDE_PADDING,
-      ),
+    () => fitRoomViewport(outline, openings, size, getPadding(size)),
     [outline, openings, size],
   );
   const limits = useMemo(
