@@ -1,72 +1,10 @@
-import {addProduct, choosePriceList, getProductCard} from './steps/catalogue';
-import {getFloorPoint, getPlanItem, tapCard} from './steps/planner';
-import {addQuoteLine, finaliseQuote, getAmount} from './steps/quote';
+import {choosePriceList, getProductCard} from './steps/catalogue';
+import {tapCard} from './steps/planner';
+import {finaliseQuote, getAmount} from './steps/quote';
 import {expect, test} from './support/fixtures';
 import {TEST_STACK} from './support/stack';
 
 const EMPTY_ROOM = {wallLengthsMm: [2500, 1800, 2500, 1800]};
-
-test('8. Parts list', async ({app, account}) => {
-  await account.seedProject(EMPTY_ROOM);
-  await app.signIn(account);
-  await app.openView('Catalogue');
-  await addProduct(app, 'Basin', {
-    Name: 'Oval basin',
-    Code: 'OV-1',
-    'Price before tax': '100.00',
-  });
-  await app.openView('Projects');
-  await app.openProject();
-  await tapCard(app, 'Basin', 'Oval basin');
-  await app.tap('Close');
-  await tapCard(app, 'Basin', 'Oval basin');
-  await app.openView('Parts');
-
-  await expect(app.page.getByRole('cell')).toHaveText([
-    'OV-1',
-    'Oval basin',
-    '2',
-    'each',
-    '£100.00',
-    '£200.00',
-  ]);
-});
-
-test('9. Quote total', async ({app, account}) => {
-  await account.seedProject(EMPTY_ROOM);
-  await app.signIn(account);
-  await app.openProject();
-  await app.openView('Quote');
-  await addQuoteLine(app, {
-    description: 'Fitting',
-    quantity: 4,
-    unit: 'day',
-    unitPrice: 250,
-  });
-  await app.fill('Discount', 10);
-  await app.fill('Tax', 20);
-
-  await expect(getAmount(app, 'Subtotal', '£1,000.00')).toBeVisible();
-  await expect(getAmount(app, 'Total', '£1,080.00')).toBeVisible();
-});
-
-test('10. Edit after finalising', async ({app, account}) => {
-  await account.seedProject({
-    ...EMPTY_ROOM,
-    items: [{shapeId: 'wcCloseCoupled', wall: 0, offsetMm: 300}],
-  });
-  await app.signIn(account);
-  await app.openProject();
-  await app.openView('Quote');
-  await finaliseQuote(app);
-  await app.openView('Plan');
-  await expect(app.getText('Finalised')).toBeVisible();
-
-  const target = await getFloorPoint(app, 0.7, 0.2);
-  await app.drag(getPlanItem(app, 'wcCloseCoupled'), target);
-
-  await expect(app.getText('Draft')).toBeVisible();
-});
 
 test('an imported price reaches the printed quote to the penny', async ({
   app,

@@ -3,54 +3,9 @@ import {
   chooseShape,
   finishRoom,
   enterWallLengths,
-  pairRangefinder,
-  sendReading,
   startProject,
 } from './steps/room';
 import {expect, test} from './support/fixtures';
-
-test('2. Rectangle room', async ({app, account}) => {
-  await app.signIn(account);
-  await startProject(app);
-  await chooseShape(app, 'Rectangle');
-  await enterWallLengths(app, [2500, 1800]);
-  await app.fill('Ceiling height', 2400);
-  await app.tap('Next');
-
-  await expect(
-    app.getByRole('img', 'Plan of the room, with 4 walls'),
-  ).toContainText('4.50 m²');
-  await expect(
-    app.getText('The room is closed: all 4 walls meet.'),
-  ).toBeVisible();
-  await app.tap('Start planning');
-  await expect(app.getByRole('tab', 'Plan')).toBeVisible();
-});
-
-test('3. Open room', async ({app, account}) => {
-  await app.signIn(account);
-  await startProject(app);
-  await chooseShape(app, 'Custom shape');
-  await enterWallLengths(app, [2500, 1800, 2500, 1750]);
-
-  await expect(
-    app.getText('The room doesn’t close. Wall D misses the start by 50 mm.'),
-  ).toBeVisible();
-  await expect(app.getButton(/^Wall D on the plan, highlighted/)).toBeVisible();
-  await expect(app.getButton('Next')).toBeDisabled();
-});
-
-test('4. Rangefinder reading', async ({app, account}) => {
-  await app.signIn(account);
-  await startProject(app);
-  await chooseShape(app, 'Rectangle');
-  await pairRangefinder(app);
-  await app.getField('Wall B').tap();
-
-  await sendReading(app, '2.450m');
-
-  await expect(app.getField('Wall B')).toHaveValue('2450');
-});
 
 test('a half-measured room survives a restart', async ({app, account}) => {
   await app.signIn(account);

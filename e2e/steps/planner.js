@@ -58,3 +58,9 @@ export async function selectPlanItem(app, shapeId) {
   const {x, y} = await getPoint(getPlanItem(app, shapeId));
   await app.page.touchscreen.tap(x, y);
 }
+
+export async function openPlanner(app, account, room) {
+  await account.seedProject(room);
+  await app.signIn(account);
+  await app.openProject();
+}
