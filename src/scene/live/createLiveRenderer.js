@@ -14,6 +14,7 @@ import {
 import {createRawMaterial} from '../surface/fullScreenPass';
 import {createLightBaker} from './createLightBaker';
 import {createProbe} from './createProbe';
+import {findVisibleRanges} from './culling';
 import {addCutFaces, getHiddenMask} from './cutaway';
 import {createDrawList, drawList, setUniforms} from './drawing';
 import {mergeMeshes} from './mergeMeshes';
@@ -87,7 +88,6 @@ export function createLiveRenderer(
 
   function drawRoom(view) {
     const defaults = {
-      hiddenMask: 0,
       isProbePass: false,
       reflection: null,
       reflectionPlane: NO_PLANE,
@@ -101,7 +101,13 @@ export function createLiveRenderer(
       ...Object.fromEntries(surfaceValues),
       ...view,
     });
-    room.cutFaces.visible = Boolean(view.hiddenMask);
+    for (const [name, parts] of Object.entries(room.parts)) {
+      const geometry = room.geometries[name];
+      geometry.clearGroups();
+      findVisibleRanges(parts, view).forEach(({start, count}) =>
+        geometry.addGroup(start, count),
+      );
+    }
     renderer.setClearColor(colours.background);
     renderer.clear();
     drawList(renderer, room.list);
@@ -193,19 +199,18 @@ export function createLiveRenderer(
       const isFirstRoom = room === null;
       const description = addCutFaces(roomDescription, design, colours);
       const merged = mergeMeshes(description, design.outline);
-      const {geometries} = merged;
-      const cutFaces = new Mesh(geometries.cutFaces, opaqueMaterial);
+      const {geometries, parts} = merged;
       disposeRoom();
       room = {
         design,
         description,
         geometries,
         mirrors: findMirrorPlanes(description, design.outline),
-        cutFaces,
+        parts,
+        // With a list of materials, three draws only a geometry's groups.
         list: createDrawList([
-          new Mesh(geometries.opaque, opaqueMaterial),
-          cutFaces,
-          new Mesh(geometries.glass, glassMaterial),
+          new Mesh(geometries.opaque, [opaqueMaterial]),
+          new Mesh(geometries.glass, [glassMaterial]),
         ]),
       };
       updateSurfaces(description);

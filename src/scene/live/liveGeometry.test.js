@@ -4,6 +4,7 @@ import {
   CEILING,
   buildSceneDescription,
 } from '../description/buildSceneDescription';
+import {findVisibleRanges} from './culling';
 import {getCutawayBit, getHiddenMask} from './cutaway';
 import {MAX_LIGHT_SAMPLE_COUNT, getLightSampleUniforms} from './lightViews';
 import {CHART_PADDING, LIGHTMAP_WIDTH, layOutCharts} from './lightmapLayout';
@@ -80,11 +81,44 @@ describe('mirror', () => {
   });
 });
 
-test('a furnished room and its reflection stay within 100,000 triangles', () => {
-  const {opaque, glass} = mergeMeshes(description, design.outline).geometries;
-  expect(
-    (2 * (opaque.index.count + glass.index.count)) / 3,
-  ).toBeLessThanOrEqual(100000);
+describe('culling', () => {
+  const {parts} = mergeMeshes(description, design.outline);
+  const countTriangles = view =>
+    findVisibleRanges(parts.opaque, view).reduce(
+      (sum, range) => sum + range.count / 3,
+      0,
+    );
+  const wholeView = createView([8, 4, 8], [1.7, 1, 1.4]);
+
+  test('draws a room that is wholly in view with one call', () => {
+    expect(findVisibleRanges(parts.opaque, wholeView)).toHaveLength(1);
+  });
+
+  test('leaves out the items behind the camera', () => {
+    expect(
+      countTriangles(createView([1.7, 1.4, 1.4], [1.7, 1.4, 3])),
+    ).toBeLessThan(countTriangles(wholeView) / 2);
+  });
+
+  test('leaves out a hidden wall', () => {
+    const hiddenMask = getCutawayBit(
+      design.outline.walls[1].id,
+      design.outline,
+    );
+    expect(countTriangles({...wholeView, hiddenMask})).toBeLessThan(
+      countTriangles(wholeView),
+    );
+  });
+
+  test('keeps a furnished room within 100,000 triangles, with its reflection', () => {
+    const reflectionView = findReflectionView(
+      findMirrorPlanes(description, design.outline),
+      wholeView,
+    );
+    expect(
+      countTriangles(wholeView) + countTriangles(reflectionView),
+    ).toBeLessThan(100000);
+  });
 });
 
 test('padded charts neither overlap nor leave the lightmap', () => {

@@ -1,9 +1,16 @@
-import {BufferAttribute, BufferGeometry, Vector3} from 'three';
+import {Box3, BufferAttribute, BufferGeometry, Vector3} from 'three';
+import {groupParts} from './culling';
 import {getCutawayBit} from './cutaway';
 import {CHART_PADDING, LIGHTMAP_WIDTH, layOutCharts} from './lightmapLayout';
 
-/** `tags` holds the material id, the cutaway bit, and 1 for a vertex of a chart. */
-const ATTRIBUTE_SIZES = {position: 3, normal: 3, uv: 2, lightTexel: 2, tags: 3};
+const ATTRIBUTE_SIZES = {
+  position: 3,
+  normal: 3,
+  uv: 2,
+  lightTexel: 2,
+  materialId: 1,
+  isChart: 1,
+};
 
 function createArrays(vertexCount) {
   return Object.fromEntries(
@@ -31,38 +38,43 @@ function createIndexedGeometry(attributes, indices) {
   return geometry;
 }
 
-function copyVertices(
-  arrays,
-  offset,
-  {geometry, matrix, materialId, plane},
-  cutawayBit,
-) {
+/** Copies a mesh's vertices in world space, and returns their bounds. */
+function copyVertices(arrays, offset, {geometry, matrix, materialId, plane}) {
   const m = matrix.elements;
   const positions = geometry.attributes.position.array;
   const normals = geometry.attributes.normal.array;
-  const {position, normal, tags} = arrays;
-  const isChart = plane ? 1 : 0;
-  arrays.uv.set(geometry.attributes.uv.array, offset * 2);
-  for (
-    let from = 0, to = offset * 3;
-    from < positions.length;
-    from += 3, to += 3
-  ) {
-    for (let axis = 0; axis < 3; axis++) {
-      position[to + axis] =
-        m[axis] * positions[from] +
-        m[axis + 4] * positions[from + 1] +
-        m[axis + 8] * positions[from + 2] +
-        m[axis + 12];
-      normal[to + axis] =
-        m[axis] * normals[from] +
-        m[axis + 4] * normals[from + 1] +
-        m[axis + 8] * normals[from + 2];
+  const {position, normal} = arrays;
+  const bounds = new Box3();
+  for (let axis = 0; axis < 3; axis++) {
+    const [mx, my, mz, translation] = [0, 4, 8, 12].map(
+      column => m[column + axis],
+    );
+    let min = Infinity;
+    let max = -Infinity;
+    for (
+      let from = 0, to = offset * 3 + axis;
+      from < positions.length;
+      from += 3, to += 3
+    ) {
+      const value =
+        mx * positions[from] +
+        my * positions[from + 1] +
+        mz * positions[from + 2] +
+        translation;
+      min = value < min ? value : min;
+      max = value > max ? value : max;
+      position[to] = value;
+      normal[to] =
+        mx * normals[from] + my * normals[from + 1] + mz * normals[from + 2];
     }
-    tags[to] = materialId;
-    tags[to + 1] = cutawayBit;
-    tags[to + 2] = isChart;
+    bounds.min.setComponent(axis, min);
+    bounds.max.setComponent(axis, max);
   }
+  arrays.uv.set(geometry.attributes.uv.array, offset * 2);
+  const end = offset + positions.length / 3;
+  arrays.materialId.fill(materialId, offset, end);
+  arrays.isChart.fill(plane ? 1 : 0, offset, end);
+  return bounds;
 }
 
 function assignChartTexels(arrays, offset, count, plane, chart) {
@@ -84,33 +96,35 @@ function assignVertexTexels({lightTexel}, offset, count, firstRow) {
   }
 }
 
-/** Returns the triangles of `entries`; an entry with `hasBackFaces` also gets them reversed. */
-function collectIndices(entries) {
-  const getCopyCount = entry => (entry.hasBackFaces ? 2 : 1);
-  const indices = new Uint32Array(
-    entries.reduce(
-      (sum, entry) =>
-        sum + entry.mesh.geometry.index.count * getCopyCount(entry),
-      0,
-    ),
-  );
-  let length = 0;
-  for (const {mesh, offset, hasBackFaces} of entries) {
-    const source = mesh.geometry.index.array;
-    for (let i = 0; i < source.length; i++) {
-      indices[length++] = source[i] + offset;
-    }
-    for (let i = hasBackFaces ? source.length - 1 : -1; i >= 0; i--) {
-      indices[length++] = source[i] + offset;
-    }
+/** Returns a mesh's indices in the merged vertices; with `hasBackFaces` they follow again in reverse. */
+function offsetIndices(source, offset, hasBackFaces) {
+  const indices = new Uint32Array(source.length * (hasBackFaces ? 2 : 1));
+  for (let i = 0; i < source.length; i++) {
+    indices[i] = source[i] + offset;
+  }
+  if (hasBackFaces) {
+    indices.set(indices.slice(0, source.length).reverse(), source.length);
   }
   return indices;
+}
+
+function joinIndices(entries) {
+  const joined = new Uint32Array(
+    entries.reduce((sum, entry) => sum + entry.indices.length, 0),
+  );
+  let length = 0;
+  for (const {indices} of entries) {
+    joined.set(indices, length);
+    length += indices.length;
+  }
+  return joined;
 }
 
 /** One quad for each chart, including its padding. */
 function createChartGeometry(charts) {
   const arrays = createArrays(charts.size * 4);
   const indices = [];
+  arrays.isChart.fill(1);
   [...charts].forEach(([plane, chart], chartIndex) => {
     for (let corner = 0; corner < 4; corner++) {
       const vertex = chartIndex * 4 + corner;
@@ -123,7 +137,6 @@ function createChartGeometry(charts) {
         .toArray(arrays.position, vertex * 3);
       plane.normal.toArray(arrays.normal, vertex * 3);
       arrays.lightTexel.set([chart.x + x, chart.y + y], vertex * 2);
-      arrays.tags[vertex * 3 + 2] = 1;
     }
     indices.push(...[0, 1, 2, 2, 1, 3].map(corner => chartIndex * 4 + corner));
   });
@@ -135,7 +148,7 @@ function createChartGeometry(charts) {
 
 /**
  * Merges a description's meshes into a few geometries over one set of vertices,
- * so that the whole room takes three draw calls.
+ * so that the whole room takes a few draw calls.
  */
 export function mergeMeshes({meshes, materials}, outline) {
   const {charts, rowCount} = layOutCharts([
@@ -157,7 +170,7 @@ export function mergeMeshes({meshes, materials}, outline) {
     const offset = vertexCount;
     const {count} = mesh.geometry.attributes.position;
     vertexCount += count;
-    copyVertices(arrays, offset, mesh, getCutawayBit(mesh.wallId, outline));
+    const bounds = copyVertices(arrays, offset, mesh);
     if (mesh.plane) {
       assignChartTexels(
         arrays,
@@ -170,20 +183,26 @@ export function mergeMeshes({meshes, materials}, outline) {
       assignVertexTexels(arrays, offset, count, rowCount);
     }
     const material = materials[mesh.materialId];
+    const indices = offsetIndices(
+      mesh.geometry.index.array,
+      offset,
+      material.kind === 'glass' || material.isTwoSided,
+    );
     return {
       mesh,
       offset,
       material,
-      hasBackFaces: material.kind === 'glass' || material.isTwoSided,
+      indices,
+      bounds,
+      cutawayBit: getCutawayBit(mesh.wallId, outline),
     };
   });
 
   const attributes = createAttributes(arrays);
   const select = predicate =>
-    createIndexedGeometry(
-      attributes,
-      collectIndices(entries.filter(predicate)),
-    );
+    createIndexedGeometry(attributes, joinIndices(entries.filter(predicate)));
+  const isGlass = entry => entry.material.kind === 'glass';
+  const isOpaque = entry => !isGlass(entry);
   const castsShadow = ({mesh, material}) =>
     !mesh.plane && material.kind !== 'glass' && material.kind !== 'emissive';
   const vertices = new BufferGeometry();
@@ -196,12 +215,13 @@ export function mergeMeshes({meshes, materials}, outline) {
       chartRowCount: rowCount,
       height: rowCount + Math.ceil(vertexCount / LIGHTMAP_WIDTH),
     },
+    parts: {
+      opaque: groupParts(entries.filter(isOpaque)),
+      glass: groupParts(entries.filter(isGlass)),
+    },
     geometries: {
-      opaque: select(
-        ({mesh, material}) => material.kind !== 'glass' && !mesh.isCutFace,
-      ),
-      cutFaces: select(({mesh}) => mesh.isCutFace),
-      glass: select(({material}) => material.kind === 'glass'),
+      opaque: select(isOpaque),
+      glass: select(isGlass),
       contents: select(entry => castsShadow(entry) && entry.mesh.isContent),
       joinery: select(entry => castsShadow(entry) && !entry.mesh.isContent),
       obstaclePlanes: select(({mesh}) => mesh.plane && mesh.isContent),

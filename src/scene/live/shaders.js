@@ -69,13 +69,13 @@ export const GATHER_SHADERS = {
     in vec3 position;
     in vec3 normal;
     in vec2 lightTexel;
-    in vec3 tags;
+    in float isChart;
     out vec3 samplePosition;
     flat out vec4 sampleNormal;
     void main() {
       samplePosition = position;
       // Planes cast no shadow on themselves, so they need almost no offset.
-      sampleNormal = vec4(normal, tags.z > 0.5 ? 0.15 : 1.3);
+      sampleNormal = vec4(normal, isChart > 0.5 ? 0.15 : 1.3);
       gl_PointSize = 1.0;
       gl_Position = vec4(lightTexel / lightmapSize * 2.0 - 1.0, 0.0, 1.0);
     }`,
@@ -170,14 +170,14 @@ export const BLUR_SHADER = /* glsl */ `
 export const ROOM_SHADERS = {
   vertexShader: /* glsl */ `
     uniform mat4 viewProjection;
-    uniform int hiddenMask;
     uniform mediump sampler2D lightmap;
     uniform vec2 lightmapSize;
     in vec3 position;
     in vec3 normal;
     in vec2 uv;
     in vec2 lightTexel;
-    in vec3 tags;
+    in float materialId;
+    in float isChart;
     out vec3 worldPosition;
     centroid out vec3 worldNormal;
     out vec2 surfaceUv;
@@ -187,10 +187,9 @@ export const ROOM_SHADERS = {
       worldPosition = position;
       worldNormal = normal;
       surfaceUv = uv;
-      surfaceTags = ivec2(tags.xz);
-      lightSample = tags.z > 0.5 ? vec4(lightTexel / lightmapSize, 0.0, 0.0) : texelFetch(lightmap, ivec2(lightTexel), 0);
-      bool isHidden = (int(tags.y) & hiddenMask) != 0;
-      gl_Position = isHidden ? vec4(2.0, 2.0, 2.0, 1.0) : viewProjection * vec4(position, 1.0);
+      surfaceTags = ivec2(materialId, isChart);
+      lightSample = isChart > 0.5 ? vec4(lightTexel / lightmapSize, 0.0, 0.0) : texelFetch(lightmap, ivec2(lightTexel), 0);
+      gl_Position = viewProjection * vec4(position, 1.0);
     }`,
   fragmentShader: /* glsl */ `
     #include <tonemapping_pars_fragment>

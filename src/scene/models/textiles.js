@@ -143,7 +143,7 @@ export function buildBathMat(width, depth) {
   const ribCount = Math.round(depth / MAT_RIB_PITCH_MM);
   const columns = [
     0,
-    ...getFractions(8).map(fraction => (10 + fraction * (width - 20)) / width),
+    ...getFractions(5).map(fraction => (10 + fraction * (width - 20)) / width),
     1,
   ];
   const strips = columns.map((across, column) =>
