@@ -1,4 +1,3 @@
-import {useIsFocused} from '@react-navigation/native';
 import {useState} from 'react';
 import {useSelector} from 'react-redux';
 import {PanelLayout} from 'common/Panel/PanelLayout';
@@ -32,7 +31,6 @@ export function MeasureStep({
   onBack,
   onNext,
 }) {
-  const isFocused = useIsFocused();
   const isConnected = useSelector(selectIsRangefinderConnected);
   const [initialFieldId] = useState(() =>
     initialOpeningId
@@ -109,7 +107,7 @@ export function MeasureStep({
     }
   }
 
-  useBackButton(() => selectOpening(null), Boolean(entry) && isFocused);
+  useBackButton(() => selectOpening(null), Boolean(entry));
 
   const panel = entry ? (
     <OpeningPanel

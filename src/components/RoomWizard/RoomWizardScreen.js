@@ -1,4 +1,3 @@
-import {useIsFocused} from '@react-navigation/native';
 import Ruler from 'lucide-react-native/icons/ruler';
 import {useEffect, useState} from 'react';
 import {Keyboard} from 'react-native';
@@ -66,7 +65,6 @@ function useUnsavedEditToast(navigation, hasUnsavedEdit) {
 export function RoomWizardScreen({navigation, route}) {
   const {projectId} = route.params;
   const dispatch = useDispatch();
-  const isFocused = useIsFocused();
   const switchView = useSwitchView();
   const isReadOnly = useSelector(selectIsReadOnly);
   const roomName = useSelector(
@@ -117,7 +115,7 @@ export function RoomWizardScreen({navigation, route}) {
     }
   }
 
-  useBackButton(() => openStep('measure'), step === 'review' && isFocused);
+  useBackButton(() => openStep('measure'), step === 'review');
 
   function renderStep() {
     if (isReadOnly) {
