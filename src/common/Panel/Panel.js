@@ -12,7 +12,8 @@ import {Text} from '../Text/Text';
 /**
  * The content of a PanelLayout's panel: a heading, scrolling `children` and a
  * `footer`. In a bottom sheet the footer scrolls with the content, unless
- * `isFooterPinned`. Android's back button calls `onClose`.
+ * `isFooterPinned`. It also does while the keyboard is open, which remounts it, so
+ * it must hold no state or dialog. Android's back button calls `onClose`.
  */
 export function Panel({
   title,

@@ -1,12 +1,18 @@
+import {useState} from 'react';
 import {useSelector} from 'react-redux';
 import {Divider} from 'common/Divider/Divider';
 import {Panel} from 'common/Panel/Panel';
 import {SwitchRow} from 'common/SwitchRow/SwitchRow';
 import {Text} from 'common/Text/Text';
-import {changeLayout} from 'domain/room/draft';
+import {
+  adjustLastWall,
+  changeLayout,
+  reverseDraftWalls,
+} from 'domain/room/draft';
 import {ROOM_LAYOUTS} from 'domain/room/layouts';
 import strings from 'localization/en';
 import {selectIsRangefinderConnected} from 'store/rangefinder/selectors';
+import {AdjustWallDialog} from './AdjustWallDialog';
 import {ClosureNotice} from './ClosureNotice';
 import {CustomWallFields} from './CustomWallFields';
 import {MeasuredField} from './MeasuredField';
@@ -46,16 +52,28 @@ export function RoomPanel({
   onNext,
 }) {
   const isConnected = useSelector(selectIsRangefinderConnected);
-  const {fields, outline, layoutId, closure} = evaluation;
+  const [isAdjusting, setIsAdjusting] = useState(false);
+  const {fields, outline, layoutId, walls, closure} = evaluation;
   const {shape} = ROOM_LAYOUTS[layoutId];
   const blockingReason = getBlockingReason(evaluation);
+
+  function applyAdjustment() {
+    setIsAdjusting(false);
+    onChangeDraft(adjustLastWall(draft));
+  }
+
+  function openAdjustment() {
+    // A reading must not change a wall behind the dialog.
+    sequence.armField(null);
+    setIsAdjusting(true);
+  }
 
   const footer = (
     <>
       <ClosureNotice
-        draft={draft}
         evaluation={evaluation}
-        onChangeDraft={onChangeDraft}
+        onAdjust={openAdjustment}
+        onReverse={() => onChangeDraft(reverseDraftWalls(draft))}
       />
       {blockingReason && (
         <Text variant="caption" color="textSecondary" align="center">
@@ -121,6 +139,14 @@ export function RoomPanel({
         onSelect={onSelectOpening}
         onAdd={onAddOpening}
       />
+      {isAdjusting && (
+        <AdjustWallDialog
+          walls={walls}
+          adjustedWalls={closure.adjustedWalls}
+          onConfirm={applyAdjustment}
+          onCancel={() => setIsAdjusting(false)}
+        />
+      )}
     </Panel>
   );
 }

@@ -2,6 +2,7 @@ import {act, screen, userEvent, within} from '@testing-library/react-native';
 import {ROUTES} from 'navigation/routes';
 import {undoDesignEdit} from 'store/design/actions';
 import {buildDemoDesign} from '../../../dev/demo/buildDemoDesign';
+import {setKeyboardHeight} from '../../../dev/testing/keyboard';
 import {
   enterText,
   enterWallLengths,
@@ -74,6 +75,14 @@ describe('a new room', () => {
     expect(screen.getByText('1750 mm → 1800 mm')).toBeOnTheScreen();
     await press('Adjust wall');
     expect(getNextButton()).toBeEnabled();
+  });
+
+  test('keeps the auto-adjust dialog open when the keyboard closes', async () => {
+    await startRoom(/^Custom shape/, [2500, 1800, 2500, 1750]);
+    setKeyboardHeight(300);
+    await press('Auto-adjust wall D');
+    setKeyboardHeight(0);
+    expect(screen.getByText('1750 mm → 1800 mm')).toBeOnTheScreen();
   });
 
   test('can be entered as lengths and turns', async () => {
