@@ -1,6 +1,5 @@
 export const colors = {
   primary: '#BF4A22',
-  primaryPressed: '#A23D1B',
   onPrimary: '#FFFFFF',
   navigation: '#0B1B2B',
   navigationPressed: '#1D3145',

@@ -1,26 +1,20 @@
 import {useRef} from 'react';
 import {ScrollView, TextInput} from 'react-native';
 import {KeyboardController} from 'react-native-keyboard-controller';
-import {spacing} from 'theme';
+import {revealInput} from './revealInput';
 
 /** A ScrollView that keeps the focused field visible when the keyboard shrinks it. */
 export function FormScrollView({ref, ...scrollViewProps}) {
   const defaultRef = useRef(null);
   const scrollViewRef = ref ?? defaultRef;
-  const contentRef = useRef(null);
 
-  function revealFocusedInput({nativeEvent: {layout}}) {
-    if (!KeyboardController.isVisible()) {
-      return;
+  function revealFocusedInput() {
+    if (KeyboardController.isVisible()) {
+      revealInput(
+        TextInput.State.currentlyFocusedInput(),
+        scrollViewRef.current,
+      );
     }
-    // The callback does not run for an input outside this ScrollView.
-    TextInput.State.currentlyFocusedInput()?.measureLayout(
-      contentRef.current,
-      (_left, top, _width, height) => {
-        const y = Math.max(0, top + height + spacing.xxl - layout.height);
-        scrollViewRef.current?.scrollTo({y});
-      },
-    );
   }
 
   return (
@@ -28,7 +22,6 @@ export function FormScrollView({ref, ...scrollViewProps}) {
       keyboardShouldPersistTaps="handled"
       {...scrollViewProps}
       ref={scrollViewRef}
-      innerViewRef={contentRef}
       onLayout={revealFocusedInput}
     />
   );

@@ -1,15 +1,17 @@
+import {StyleSheet, View} from 'react-native';
 import {KeyboardToolbar} from 'react-native-keyboard-controller';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useIsKeyboardVisible} from 'hooks/useIsKeyboardVisible';
 import strings from 'localization/en';
-import {StyleSheet, View} from 'react-native';
 
 /** Previous, next and done controls above the keyboard; iOS number pads have none. */
 export function KeyboardControls() {
   const isKeyboardVisible = useIsKeyboardVisible();
+  const insets = useSafeAreaInsets();
   // Stays mounted while hidden, to receive the focus event that precedes the keyboard.
   return (
     <View style={[styles.overlay, !isKeyboardVisible && styles.hidden]}>
-      <KeyboardToolbar>
+      <KeyboardToolbar insets={insets}>
         <KeyboardToolbar.Prev />
         <KeyboardToolbar.Next />
         <KeyboardToolbar.Done text={strings.common.done} />

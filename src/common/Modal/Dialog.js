@@ -1,6 +1,7 @@
 import X from 'lucide-react-native/icons/x';
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useBottomInset} from 'hooks/useBottomInset';
 import {useLayout} from 'hooks/useLayout';
 import strings from 'localization/en';
 import {colors, radii, spacing} from 'theme';
@@ -24,9 +25,10 @@ export function Dialog({
 }) {
   const {isPhone} = useLayout();
   const insets = useSafeAreaInsets();
+  const bottomInset = useBottomInset();
   const frameStyle = isPhone ? styles.bottomFrame : styles.centredFrame;
   const cardStyle = isPhone
-    ? [styles.bottomCard, {paddingBottom: insets.bottom}]
+    ? [styles.bottomCard, {paddingBottom: bottomInset}]
     : {width};
 
   return (
@@ -35,7 +37,11 @@ export function Dialog({
         style={[
           styles.frame,
           frameStyle,
-          {paddingTop: insets.top + spacing.xl},
+          {
+            paddingTop: insets.top + spacing.xl,
+            marginLeft: insets.left,
+            marginRight: insets.right,
+          },
         ]}>
         <View
           role="dialog"

@@ -7,6 +7,9 @@ import {KeyboardControls} from '../Keyboard/KeyboardControls';
 import {KeyboardSafeView} from '../Keyboard/KeyboardSafeView';
 import {ToastHost} from '../Toast/ToastHost';
 
+// The default omits 'portrait-upside-down', so opening a modal would rotate an iPad.
+const ORIENTATIONS = ['portrait', 'portrait-upside-down', 'landscape'];
+
 /**
  * A full-window layer over a dimmed backdrop. A modal is a separate native
  * window, so it mounts its own gesture root, keyboard controls and toast host.
@@ -22,6 +25,7 @@ export function Modal({isVisible, onClose, children}) {
       animationIn="fadeIn"
       animationInTiming={durationMs}
       hasBackdrop={false}
+      supportedOrientations={ORIENTATIONS}
       statusBarTranslucent
       navigationBarTranslucent
       onBackButtonPress={onClose}

@@ -1,5 +1,6 @@
 import {ScrollView, StatusBar, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useBottomInset} from 'hooks/useBottomInset';
 import {useIsKeyboardVisible} from 'hooks/useIsKeyboardVisible';
 import {useLayout} from 'hooks/useLayout';
 import {colors, sizes, spacing} from 'theme';
@@ -14,7 +15,7 @@ export function NavigationFrame({railHeader, railItems, barItems, children}) {
   const {isPhone} = useLayout();
   const insets = useSafeAreaInsets();
   const isKeyboardVisible = useIsKeyboardVisible();
-  const bottomInset = isKeyboardVisible ? 0 : insets.bottom;
+  const bottomInset = useBottomInset();
 
   return (
     <KeyboardSafeView

@@ -5,8 +5,7 @@ import {parseNumberText} from './parseNumberText';
 /**
  * Edits a stored number. `onChange` receives each valid value as it is typed,
  * `onInvalid` each other keystroke, and `onCommit` the final value.
- * Invalid text stays in the
- * field with its message until it is corrected or `value` changes.
+ * Invalid text stays in the field with its message until it is corrected or `value` changes.
  */
 export function NumberField({
   value,

@@ -1,26 +1,10 @@
 import {useRef, useState} from 'react';
 import {Keyboard} from 'react-native';
+import {revealInput} from 'common/FormScrollView/revealInput';
 import {isWithinLimits} from 'domain/room/limits';
 import {useRangefinderReading} from 'hooks/useRangefinder';
 import {useServices} from 'hooks/useServices';
 import strings from 'localization/en';
-
-const SCROLL_MARGIN_PX = 72;
-
-function scrollIntoView(input, scrollView) {
-  scrollView.measureInWindow((_left, viewTop, _width, viewHeight) => {
-    input.measureInWindow((_inputLeft, top, _inputWidth, height) => {
-      if (
-        top < viewTop ||
-        top + height + SCROLL_MARGIN_PX / 2 > viewTop + viewHeight
-      ) {
-        input.measureLayout(scrollView.getInnerViewRef(), (_x, y) =>
-          scrollView.scrollTo({y: Math.max(y - SCROLL_MARGIN_PX, 0)}),
-        );
-      }
-    });
-  });
-}
 
 /**
  * Tracks which of `fields` is active. The active field takes the next rangefinder
@@ -49,10 +33,7 @@ export function useFieldSequence({
   function armField(fieldId) {
     Keyboard.dismiss();
     activateField(fieldId);
-    const input = inputsById.current.get(fieldId);
-    if (input && scrollRef.current) {
-      scrollIntoView(input, scrollRef.current);
-    }
+    revealInput(inputsById.current.get(fieldId), scrollRef.current);
   }
 
   function focusField(fieldId) {
