@@ -15,7 +15,7 @@ export function SheetCapture({title, onFinish, children}) {
 
   const sharePage = useEffectEvent(async () => {
     try {
-      const uri = await viewCapture.captureView(pageRef);
+      const uri = await viewCapture.captureView(pageRef, {isOffscreen: true});
       await share.shareImage({uri, title});
     } catch {
       notifier.showToast({type: 'error', text: strings.elevations.shareFailed});
