@@ -1,5 +1,4 @@
 import {useState} from 'react';
-import {ErrorBoundary} from 'react-error-boundary';
 import {StyleSheet} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {KeyboardProvider} from 'react-native-keyboard-controller';
@@ -7,7 +6,7 @@ import {SafeAreaProvider} from 'react-native-safe-area-context';
 import {Provider} from 'react-redux';
 import {KeyboardControls} from 'common/Keyboard/KeyboardControls';
 import {ToastHost} from 'common/Toast/ToastHost';
-import {RecoveryScreen} from 'components/Recovery/RecoveryScreen';
+import {RecoveryBoundary} from 'components/Recovery/RecoveryBoundary';
 import {ServicesContext} from 'hooks/useServices';
 import {AppNavigation} from 'navigation/AppNavigation';
 import {createAppStore} from 'store';
@@ -22,9 +21,9 @@ export function App({services}) {
         <GestureHandlerRootView style={styles.root}>
           <SafeAreaProvider>
             <KeyboardProvider>
-              <ErrorBoundary FallbackComponent={RecoveryScreen}>
+              <RecoveryBoundary>
                 <AppNavigation />
-              </ErrorBoundary>
+              </RecoveryBoundary>
               <KeyboardControls />
               <ToastHost />
             </KeyboardProvider>

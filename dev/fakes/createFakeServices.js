@@ -1,5 +1,6 @@
 import {createFakeGraphics} from './createFakeGraphics';
 import {createFakeSubscription} from './createFakeSubscription';
+import {createFakeUncaughtErrors} from './createFakeUncaughtErrors';
 import {createMemoryFiles} from './createMemoryFiles';
 import {createMemoryStorage} from './createMemoryStorage';
 import {
@@ -31,6 +32,7 @@ export function createFakeServices(overrides = {}) {
     share: {sharedImages, shareImage: async image => sharedImages.push(image)},
     storage: createMemoryStorage(),
     subscription: createFakeSubscription({clock}),
+    uncaughtErrors: createFakeUncaughtErrors(),
     viewCapture: {captureView: async () => 'file:///cache/capture.jpg'},
     ...overrides,
   };

@@ -11,6 +11,7 @@ import {photoPicker} from './photoPicker';
 import {createRangefinder} from './rangefinder';
 import {share} from './share';
 import {createSubscriptionService} from './subscription';
+import {uncaughtErrors} from './uncaughtErrors';
 import {viewCapture} from './viewCapture';
 
 /** Creates the adapters for iOS and Android. */
@@ -31,6 +32,7 @@ export function createDeviceServices({apiUrl}) {
     share,
     storage: AsyncStorage,
     subscription: createSubscriptionService({apiUrl}),
+    uncaughtErrors,
     viewCapture,
   };
 }

@@ -6,8 +6,7 @@ import {Screen} from 'common/Screen/Screen';
 import {useServices} from 'hooks/useServices';
 import strings from 'localization/en';
 
-/** The error boundary's fallback. The store is outside the boundary, so no edit is lost. */
-export function RecoveryScreen({resetErrorBoundary}) {
+export function RecoveryScreen({onContinue}) {
   const {launchScreen} = useServices();
   const {title, message, action} = strings.common.recovery;
 
@@ -18,7 +17,7 @@ export function RecoveryScreen({resetErrorBoundary}) {
   return (
     <Screen>
       <EmptyState icon={LifeBuoy} title={title} message={message}>
-        <Button label={action} onPress={() => resetErrorBoundary()} />
+        <Button label={action} onPress={() => onContinue()} />
       </EmptyState>
     </Screen>
   );
