@@ -31,9 +31,12 @@ const STACK_OPTIONS = {headerShown: false};
 // swipe is off because it competes with dragging on the plan.
 const RAIL_SCREEN_OPTIONS = {animation: 'none', gestureEnabled: false};
 
+/** A route without params is a new project's details. */
 function renderProjectGuard({route, children}) {
-  return (
+  return route.params ? (
     <ProjectGuard projectId={route.params.projectId}>{children}</ProjectGuard>
+  ) : (
+    children
   );
 }
 
@@ -72,6 +75,7 @@ export function RootNavigator() {
           <Stack.Screen
             name={ROUTES.PROJECT_DETAILS}
             component={ProjectDetailsScreen}
+            layout={renderProjectGuard}
           />
           <Stack.Screen
             name={ROUTES.PRICE_LIST_IMPORT}

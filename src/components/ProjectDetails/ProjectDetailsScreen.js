@@ -75,11 +75,14 @@ export function ProjectDetailsScreen({navigation, route}) {
   const [blockedAction, setBlockedAction] = useState(null);
   const {control, formState, handleSubmit, setValue} = useForm({
     resolver: zodResolver(PROJECT_SCHEMA),
-    defaultValues: getFormValues(project),
+    // A field that the user has not edited follows changes from other devices.
+    values: getFormValues(project),
+    resetOptions: {keepDirtyValues: true},
   });
   const roomName = useWatch({control, name: 'roomName'});
 
-  usePreventRemove(formState.isDirty && !isSaved, ({data}) =>
+  const isDirty = Object.keys(formState.dirtyFields).length > 0;
+  usePreventRemove(isDirty && !isSaved, ({data}) =>
     setBlockedAction(data.action),
   );
 
@@ -101,6 +104,11 @@ export function ProjectDetailsScreen({navigation, route}) {
     };
     setIsSaved(dispatch(writeRecords([putRecord('project', record)])));
   });
+
+  function discardChanges() {
+    setBlockedAction(null);
+    navigation.dispatch(blockedAction);
+  }
 
   function openDuplicate() {
     const copyId = duplicateProject(projectId);
@@ -180,7 +188,7 @@ export function ProjectDetailsScreen({navigation, route}) {
               variant="secondary"
               icon={Copy}
               label={strings.projects.duplicate}
-              disabled={isReadOnly || formState.isDirty}
+              disabled={isReadOnly || isDirty}
               onPress={openDuplicate}
             />
           )}
@@ -188,7 +196,7 @@ export function ProjectDetailsScreen({navigation, route}) {
       </FormScrollView>
       <DiscardChangesDialog
         isVisible={blockedAction !== null}
-        onDiscard={() => navigation.dispatch(blockedAction)}
+        onDiscard={discardChanges}
         onCancel={() => setBlockedAction(null)}
       />
     </Screen>

@@ -1,6 +1,7 @@
-import {screen, userEvent} from '@testing-library/react-native';
+import {act, screen, userEvent} from '@testing-library/react-native';
 import {putRecord} from 'domain/recordChanges';
 import {ROUTES} from 'navigation/routes';
+import {writeRecords} from 'store/records/actions';
 import {selectProject, selectProjectSummaries} from 'store/records/selectors';
 import {createSignedInStore} from '../../../dev/testing/createSignedInStore';
 import {buildProject} from '../../../dev/testing/recordBuilders';
@@ -65,6 +66,22 @@ test('saving an edit changes only the edited field', async () => {
   expect(selectProject(store.getState(), project.id)).toMatchObject({
     customerName: project.customerName,
     createdAt: project.createdAt,
+    notes: 'Dog',
+  });
+});
+
+test('saving keeps a field that changed while the form was open', async () => {
+  const project = buildProject();
+  const {store} = await renderDetails(project);
+  await userEvent.type(screen.getByLabelText('Notes'), 'Dog');
+  await act(async () =>
+    store.dispatch(
+      writeRecords([putRecord('project', {...project, siteRef: 'Plot 9'})]),
+    ),
+  );
+  await pressButton('Save');
+  expect(selectProject(store.getState(), project.id)).toMatchObject({
+    siteRef: 'Plot 9',
     notes: 'Dog',
   });
 });
