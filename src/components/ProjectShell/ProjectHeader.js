@@ -11,6 +11,7 @@ import {ScreenHeader} from 'common/Screen/ScreenHeader';
 import {Text} from 'common/Text/Text';
 import {useFormatMoney} from 'hooks/useFormatMoney';
 import {useLayout} from 'hooks/useLayout';
+import {useTotalText} from 'hooks/useTotalText';
 import strings from 'localization/en';
 import {ROUTES} from 'navigation/routes';
 import {redoDesignEdit, undoDesignEdit} from 'store/design/actions';
@@ -20,6 +21,7 @@ import {selectProject, selectProjectStatus} from 'store/records/selectors';
 import {spacing} from 'theme';
 import {ChecklistButton} from '../Checklist/ChecklistButton';
 import {SyncIndicator} from '../SyncStatus/SyncIndicator';
+import {OfflineIcon} from './OfflineIcon';
 import {getProjectView} from './projectViews';
 
 function HistoryButtons({projectId}) {
@@ -58,19 +60,21 @@ export function ProjectHeader({
   const status = useSelector(state => selectProjectStatus(state, projectId));
   const totals = useSelector(state => selectQuoteTotals(state, projectId));
   const formatMoney = useFormatMoney(totals.currency);
+  const totalText = useTotalText(totals);
   const hasTotal = !view.isCustomerView && view.routeName !== ROUTES.QUOTE;
   const nextView = getProjectView(view.nextRouteName);
 
   if (isPhone) {
     const details = [
       strings.common.statuses[status],
-      hasTotal ? formatMoney(totals.total) : customerName,
+      hasTotal ? totalText : customerName,
     ];
     return (
       <ScreenHeader
         title={roomName}
         subtitle={details.join(' · ')}
         onBack={onBack}>
+        <OfflineIcon />
         <ChecklistButton projectId={projectId} onOpenView={onOpenView} />
         <HistoryButtons projectId={projectId} />
       </ScreenHeader>
@@ -93,7 +97,7 @@ export function ProjectHeader({
           />
         </View>
       }>
-      {hasSidePanel && <SyncIndicator isCompact />}
+      {hasSidePanel ? <SyncIndicator isCompact /> : <OfflineIcon />}
       <ChecklistButton projectId={projectId} onOpenView={onOpenView} />
       <HistoryButtons projectId={projectId} />
       {hasTotal && (

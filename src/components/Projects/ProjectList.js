@@ -37,12 +37,16 @@ export function ProjectList({summaries, emptyState, gutter}) {
     useProjectActions();
   const isReadOnly = useSelector(selectIsReadOnly);
   const nowMs = useCurrentMinute();
-  const [menuSummary, setMenuSummary] = useState(null);
-  const [summaryToDelete, setSummaryToDelete] = useState(null);
+  const [menuProjectId, setMenuProjectId] = useState(null);
+  const [projectIdToDelete, setProjectIdToDelete] = useState(null);
+  // Looked up on each render, because a sync can delete the project behind a dialog.
+  const findSummary = id => id && summaries.find(summary => summary.id === id);
+  const menuSummary = findSummary(menuProjectId);
+  const summaryToDelete = findSummary(projectIdToDelete);
 
   function confirmDelete() {
-    deleteProject(summaryToDelete.id);
-    setSummaryToDelete(null);
+    deleteProject(projectIdToDelete);
+    setProjectIdToDelete(null);
   }
 
   return (
@@ -56,8 +60,8 @@ export function ProjectList({summaries, emptyState, gutter}) {
             nowMs={nowMs}
             canDelete={!isReadOnly}
             onOpen={openProject}
-            onOpenMenu={setMenuSummary}
-            onDelete={setSummaryToDelete}
+            onOpenMenu={setMenuProjectId}
+            onDelete={setProjectIdToDelete}
           />
         )}
         ListEmptyComponent={emptyState}
@@ -70,7 +74,7 @@ export function ProjectList({summaries, emptyState, gutter}) {
         <ActionMenu
           isVisible
           title={describeProject(menuSummary)}
-          onClose={() => setMenuSummary(null)}
+          onClose={() => setMenuProjectId(null)}
           actions={[
             {
               label: strings.projects.editDetails,
@@ -88,7 +92,7 @@ export function ProjectList({summaries, emptyState, gutter}) {
               icon: Trash2,
               color: 'error',
               disabled: isReadOnly,
-              onPress: () => setSummaryToDelete(menuSummary),
+              onPress: () => setProjectIdToDelete(menuSummary.id),
             },
           ]}
         />
@@ -101,7 +105,7 @@ export function ProjectList({summaries, emptyState, gutter}) {
           message={strings.projects.deleteMessage}
           confirmLabel={strings.common.delete}
           onConfirm={confirmDelete}
-          onCancel={() => setSummaryToDelete(null)}
+          onCancel={() => setProjectIdToDelete(null)}
         />
       )}
     </>

@@ -2,22 +2,23 @@ import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import Ruler from 'lucide-react-native/icons/ruler';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import {memo, useRef} from 'react';
+import {ErrorBoundary} from 'react-error-boundary';
 import {View} from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
-import {useSelector} from 'react-redux';
 import {StatusBadge} from 'common/Badge/StatusBadge';
 import {IconButton} from 'common/IconButton/IconButton';
 import {Text} from 'common/Text/Text';
 import {Touchable} from 'common/Touchable/Touchable';
 import {PlanDrawing} from 'drawings/plan/PlanDrawing';
-import {useFormatMoney} from 'hooks/useFormatMoney';
 import {useLayout} from 'hooks/useLayout';
+import {useTotalText} from 'hooks/useTotalText';
 import strings from 'localization/en';
 import {selectDesign} from 'store/design/selectors';
 import {selectQuoteTotals} from 'store/pricing/selectors';
 import {colors, sizes} from 'theme';
 import {formatLastEdited} from './formatLastEdited';
 import {styles} from './styles';
+import {useSelectorWhileFocused} from './useSelectorWhileFocused';
 
 const TABLET_THUMBNAIL_SIZE = {width: 128, height: 92};
 const PHONE_THUMBNAIL_SIZE = {width: 84, height: 84};
@@ -45,8 +46,10 @@ function Thumbnail({design, size}) {
   );
 }
 
-export const ProjectRow = memo(function ProjectRowContent({
+function RowContent({
   summary,
+  design,
+  total,
   nowMs,
   canDelete,
   onOpen,
@@ -56,21 +59,15 @@ export const ProjectRow = memo(function ProjectRowContent({
   const {id, customerName, roomName, siteRef, status, updatedAt} = summary;
   const {isPhone, hasSidePanel: hasColumns} = useLayout();
   const swipeableRef = useRef(null);
-  const design = useSelector(state => selectDesign(state, id));
-  const totals = useSelector(state => selectQuoteTotals(state, id));
-  const formatMoney = useFormatMoney(totals.currency);
 
   const lastEdited = formatLastEdited(updatedAt, nowMs);
-  const total = design
-    ? formatMoney(totals.total)
-    : strings.projects.notMeasured;
   const totalStyle = design
     ? {weight: 'semiBold'}
     : {variant: 'label', color: 'textSecondary'};
 
   function handleSwipe() {
     swipeableRef.current.close();
-    onDelete(summary);
+    onDelete(id);
   }
 
   return (
@@ -141,9 +138,34 @@ export const ProjectRow = memo(function ProjectRowContent({
           icon={EllipsisVertical}
           color="textSecondary"
           label={strings.projects.actionsFor(`${customerName}, ${roomName}`)}
-          onPress={() => onOpenMenu(summary)}
+          onPress={() => onOpenMenu(id)}
         />
       </View>
     </Swipeable>
+  );
+}
+
+function RowWithDesign(props) {
+  const {id} = props.summary;
+  const design = useSelectorWhileFocused(state => selectDesign(state, id));
+  const totals = useSelectorWhileFocused(state => selectQuoteTotals(state, id));
+  const total = useTotalText(totals);
+  return (
+    <RowContent
+      {...props}
+      design={design}
+      total={design ? total : strings.projects.notMeasured}
+    />
+  );
+}
+
+/** A design that cannot be drawn or priced leaves a plain row, so that the other projects still open. */
+export const ProjectRow = memo(function ProjectRowBoundary(props) {
+  return (
+    <ErrorBoundary
+      resetKeys={[props.summary]}
+      fallback={<RowContent {...props} design={null} total="" />}>
+      <RowWithDesign {...props} />
+    </ErrorBoundary>
   );
 });

@@ -18,9 +18,11 @@ import {selectProjectSummaries} from 'store/records/selectors';
 import {selectIsReadOnly} from 'store/session/selectors';
 import {selectSyncStatus} from 'store/sync/selectors';
 import {getHomeGutter, HomeHeader, HomeShell} from '../HomeShell/HomeShell';
+import {useRoomDraftCleanup} from '../RoomWizard/useRoomDraft';
 import {filterProjects} from './filterProjects';
 import {ProjectList} from './ProjectList';
 import {styles} from './styles';
+import {useSelectorWhileFocused} from './useSelectorWhileFocused';
 
 const NO_FILTER = {query: '', status: null};
 
@@ -32,9 +34,11 @@ const STATUS_OPTIONS = [
   })),
 ];
 
-function ProjectsContent({filter, onChangeFilter, onCreate}) {
+function ProjectsContent({onCreate}) {
+  const [filter, setFilter] = useState(NO_FILTER);
+  const isFocused = useIsFocused();
   const {isPhone} = useLayout();
-  const summaries = useSelector(selectProjectSummaries);
+  const summaries = useSelectorWhileFocused(selectProjectSummaries);
   const isDownloading = useSelector(
     state => selectSyncStatus(state) === 'downloading',
   );
@@ -77,7 +81,7 @@ function ProjectsContent({filter, onChangeFilter, onCreate}) {
     <SearchField
       placeholder={strings.projects.searchPlaceholder}
       value={filter.query}
-      onChangeText={query => onChangeFilter({...filter, query})}
+      onChangeText={query => setFilter({...filter, query})}
       style={!isPhone && styles.search}
     />
   );
@@ -93,7 +97,7 @@ function ProjectsContent({filter, onChangeFilter, onCreate}) {
         <ChipRow
           options={STATUS_OPTIONS}
           value={filter.status}
-          onChange={status => onChangeFilter({...filter, status})}
+          onChange={status => setFilter({...filter, status})}
         />
       </View>
       <View style={styles.body}>
@@ -108,12 +112,12 @@ function ProjectsContent({filter, onChangeFilter, onCreate}) {
               <Button
                 variant="secondary"
                 label={strings.projects.showAll}
-                onPress={() => onChangeFilter(NO_FILTER)}
+                onPress={() => setFilter(NO_FILTER)}
               />
             </EmptyState>
           }
         />
-        {!isReadOnly && (
+        {isFocused && !isReadOnly && (
           <GestureHint
             hintId="swipeProject"
             text={strings.projects.swipeHint}
@@ -125,19 +129,12 @@ function ProjectsContent({filter, onChangeFilter, onCreate}) {
 }
 
 export function ProjectsScreen({navigation}) {
-  const [filter, setFilter] = useState(NO_FILTER);
-  // Projects stays at the bottom of the stack. Its content unmounts meanwhile,
-  // so that a design edit does not re-sort and redraw the list.
-  const isFocused = useIsFocused();
+  useRoomDraftCleanup();
   return (
     <HomeShell>
-      {isFocused && (
-        <ProjectsContent
-          filter={filter}
-          onChangeFilter={setFilter}
-          onCreate={() => navigation.navigate(ROUTES.PROJECT_DETAILS)}
-        />
-      )}
+      <ProjectsContent
+        onCreate={() => navigation.navigate(ROUTES.PROJECT_DETAILS)}
+      />
     </HomeShell>
   );
 }

@@ -1,6 +1,9 @@
-import {screen, userEvent} from '@testing-library/react-native';
-import {putRecord} from 'domain/recordChanges';
+import {act, screen, userEvent} from '@testing-library/react-native';
+import {putRecord, removeRecord} from 'domain/recordChanges';
 import {ROUTES} from 'navigation/routes';
+import {selectPreference} from 'store/preferences/selectors';
+import {setPreference} from 'store/preferences/slice';
+import {writeRecords} from 'store/records/actions';
 import {
   selectProjectRecords,
   selectProjectSummaries,
@@ -101,4 +104,84 @@ test('a duplicate is option B, with every placement', async () => {
 test('a read-only account cannot start a project', async () => {
   await renderProjects({isReadOnly: true});
   expect(screen.getByRole('button', {name: 'New project'})).toBeDisabled();
+});
+
+function deleteProject(store, projectId) {
+  return act(async () =>
+    store.dispatch(writeRecords([removeRecord('project', projectId)])),
+  );
+}
+
+test('the menu closes when its project is deleted behind it', async () => {
+  const design = buildDemoDesign('family');
+  const {store} = await renderProjects({designs: [design]});
+  await pressButton(/^Actions for Hartley/);
+  await deleteProject(store, design.projectId);
+  expect(screen.queryByText('Duplicate project')).toBeNull();
+});
+
+test('deleting a project removes its Room wizard draft', async () => {
+  const design = buildDemoDesign('family');
+  const {store} = await renderProjects({designs: [design]});
+  const key = `roomDraft:${design.projectId}`;
+  await act(async () => store.dispatch(setPreference({key, value: {}})));
+  await deleteProject(store, design.projectId);
+  expect(selectPreference(store.getState(), key)).toBeNull();
+});
+
+test('a change made while a project is open is listed on return', async () => {
+  const project = buildProject({customerName: 'Okafor'});
+  const {store, navigationRef} = await renderProjects({
+    changes: [putRecord('project', project)],
+  });
+  await pressButton(/^Okafor, /);
+  await act(async () =>
+    store.dispatch(
+      writeRecords([
+        putRecord('project', {...project, customerName: 'Adeyemi'}),
+      ]),
+    ),
+  );
+  act(() => navigationRef.goBack());
+  expect(screen.getByText('Adeyemi')).toBeOnTheScreen();
+});
+
+test.each([
+  [1, /From £/],
+  [2, /No price/],
+])(
+  'a total with %i of 2 products unpriced reads %s',
+  async (unpricedCount, expectedText) => {
+    const design = buildDemoDesign({
+      wallLengthsMm: [2400, 1900, 2400, 1900],
+      items: [
+        {shapeId: 'bathSingleEnded', wall: 0, offsetMm: 0},
+        {shapeId: 'wcCloseCoupled', wall: 2, offsetMm: 200},
+      ],
+    });
+    await renderProjects({
+      designs: [design],
+      changes: design.items
+        .slice(0, unpricedCount)
+        .map(({product}) =>
+          putRecord('product', {...product, unitPrice: null}),
+        ),
+    });
+    expect(screen.getByText(expectedText)).toBeVisible();
+  },
+);
+
+test('a design that cannot be resolved leaves the list usable', async () => {
+  // React logs every error that a boundary catches.
+  const consoleError = jest
+    .spyOn(console, 'error')
+    .mockImplementation(() => {});
+  const design = buildDemoDesign('family');
+  await renderProjects({
+    designs: [{...design, room: {...design.room, walls: null}}],
+  });
+  consoleError.mockRestore();
+  expect(
+    screen.getByRole('button', {name: /^Actions for Hartley/}),
+  ).toBeVisible();
 });

@@ -39,7 +39,7 @@ export const styles = StyleSheet.create({
   },
   timeColumn: {width: 140},
   statusColumn: {width: 100, alignItems: 'flex-start'},
-  totalColumn: {width: 120},
+  totalColumn: {width: 140},
   deleteAction: {
     width: 104,
     alignItems: 'center',

@@ -1,11 +1,33 @@
-import {useMemo} from 'react';
+import {useEffect, useMemo} from 'react';
 import {useDispatch, useSelector} from 'react-redux';
 import {createDraftFromRoom} from 'domain/room/draft';
 import {evaluateDraft} from 'domain/room/draftEvaluation';
 import {selectDesign} from 'store/design/selectors';
 import {selectPreference} from 'store/preferences/selectors';
 import {setPreference} from 'store/preferences/slice';
+import {selectProject} from 'store/records/selectors';
 import {selectIsReadOnly} from 'store/session/selectors';
+
+const KEY_PREFIX = 'roomDraft:';
+
+function selectOrphanedDraftKey(state) {
+  return Object.keys(state.preferences).find(
+    key =>
+      key.startsWith(KEY_PREFIX) &&
+      !selectProject(state, key.slice(KEY_PREFIX.length)),
+  );
+}
+
+/** Removes the drafts of projects that were deleted, here or on another device. */
+export function useRoomDraftCleanup() {
+  const dispatch = useDispatch();
+  const key = useSelector(selectOrphanedDraftKey);
+  useEffect(() => {
+    if (key) {
+      dispatch(setPreference({key, value: null}));
+    }
+  }, [dispatch, key]);
+}
 
 /**
  * The wizard's draft, stored on the device with every change. Until the first
@@ -13,7 +35,7 @@ import {selectIsReadOnly} from 'store/session/selectors';
  */
 export function useRoomDraft(projectId) {
   const dispatch = useDispatch();
-  const key = `roomDraft:${projectId}`;
+  const key = KEY_PREFIX + projectId;
   const design = useSelector(state => selectDesign(state, projectId));
   const storedDraft = useSelector(state =>
     selectIsReadOnly(state) ? null : selectPreference(state, key),
