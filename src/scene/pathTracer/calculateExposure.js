@@ -11,10 +11,12 @@ const METERED_QUANTILE = 0.7;
  */
 export function calculateExposure(meterBytes, lighting) {
   const readings = meterBytes.filter(
-    (_, index) => index % 4 === 0 && meterBytes[index + 3] > 0,
+    (value, index) => index % 4 === 0 && value > 0,
   );
   if (readings.length === 0) {
-    throw new Error('meterBytes has no reading: no camera ray met a surface');
+    throw new Error(
+      'meterBytes has no reading: no camera ray met a lit surface',
+    );
   }
   const reading =
     readings.sort()[Math.floor(readings.length * METERED_QUANTILE)];

@@ -28,8 +28,8 @@ test('a small, bright window reveal does not darken the room', () => {
   );
 });
 
-test('a view in which no ray met a surface is an error', () => {
-  expect(() => calculateExposure(new Uint8Array(16), 'daylight')).toThrow(
-    'no camera ray met a surface',
+test('a black view is an error', () => {
+  expect(() => calculateExposure(buildMeterBytes([0, 0]), 'daylight')).toThrow(
+    'no camera ray met a lit surface',
   );
 });

@@ -111,6 +111,12 @@ export function createGpu(gl) {
   function allocateTarget(size, format, count) {
     const target = createTarget(size, format, count);
     clear(target);
+    const status = gl.checkFramebufferStatus(gl.FRAMEBUFFER);
+    if (status !== gl.FRAMEBUFFER_COMPLETE) {
+      throw new Error(
+        `A ${size.width} × ${size.height} target has framebuffer status ${status}`,
+      );
+    }
     return target;
   }
 

@@ -118,8 +118,8 @@ export async function renderStill({
   const startMs = performance.now();
   let totalPausedMs = 0;
   const getElapsedMs = () => performance.now() - startMs - totalPausedMs;
-  const gl = await graphics.createContext();
   const gate = createTurnGate({appState, signal});
+  let gl = null;
 
   async function waitForTurn() {
     const pausedMs = await gate.waitForTurn();
@@ -128,6 +128,7 @@ export async function renderStill({
   }
 
   try {
+    gl = await graphics.createContext();
     const tracer = await createTracer({
       gl,
       graphics,
@@ -168,6 +169,8 @@ export async function renderStill({
     return await renderFinal(job, planStill(limits, pathsPerMs * plannedMs));
   } finally {
     gate.dispose();
-    await graphics.destroyContext(gl);
+    if (gl) {
+      await graphics.destroyContext(gl);
+    }
   }
 }
