@@ -1,0 +1,42 @@
+import {seedImages, startCapture, WAIT_FOR_RENDER} from '../steps/capture';
+import {expect, test} from '../support/fixtures';
+
+test('gallery', async ({app, account, saveScreenshot}) => {
+  const {projectId} = await account.seedProject('family');
+  await seedImages(account, projectId, 5);
+  await app.signIn(account);
+  await app.openProject();
+  await app.openView('Gallery');
+  await app
+    .getButton(/^Image from/)
+    .nth(1)
+    .tap();
+  await saveScreenshot('gallery-viewer');
+  await app.tap('Mark as approved');
+  await saveScreenshot('gallery-approved');
+  await app.tap('Delete image');
+  await saveScreenshot('gallery-delete');
+  await app.tap('Cancel');
+  await app.tap('Close');
+  await saveScreenshot('gallery');
+});
+
+test('capture', async ({app, account, saveScreenshot}) => {
+  await account.seedProject('family');
+  await app.signIn(account);
+  await app.openProject();
+  await app.openView('Gallery');
+  await saveScreenshot('gallery-empty');
+  await app.tap('Open the 3D view');
+  await startCapture(app, {});
+  await saveScreenshot('capture-preparing');
+  await expect(app.getByRole('progressbar', 'Image progress')).toHaveAttribute(
+    'aria-valuenow',
+    /^[1-9]/,
+    WAIT_FOR_RENDER,
+  );
+  await saveScreenshot('capture-refining');
+  await app.tap('Save now');
+  await app.getButton('Open gallery').waitFor();
+  await saveScreenshot('capture-saved');
+});
