@@ -276,7 +276,7 @@ CREATE INDEX "placements_project" ON "placements" USING btree ("project_id","use
 CREATE INDEX "placements_room" ON "placements" USING btree ("room_id","user_id");--> statement-breakpoint
 CREATE INDEX "placements_product" ON "placements" USING btree ("product_id","user_id");--> statement-breakpoint
 CREATE INDEX "quotes_project" ON "quotes" USING btree ("project_id","user_id");--> statement-breakpoint
-CREATE UNIQUE INDEX "record_versions_commit_order" ON "record_versions" USING btree ("user_id","server_committed_at");--> statement-breakpoint
+CREATE UNIQUE INDEX "record_versions_commit_order" ON "record_versions" USING btree ("user_id","server_committed_at") WHERE "record_versions"."server_committed_at" > 0;--> statement-breakpoint
 CREATE INDEX "record_versions_project" ON "record_versions" USING btree ("project_id","user_id");--> statement-breakpoint
 CREATE INDEX "render_images_project" ON "render_images" USING btree ("project_id","user_id");--> statement-breakpoint
 CREATE INDEX "rooms_project" ON "rooms" USING btree ("project_id","user_id");--> statement-breakpoint

@@ -2,11 +2,11 @@ import {eq} from 'drizzle-orm';
 import {z} from 'zod';
 import {runInTransaction} from '../database/connection.js';
 import {accountClocks, users} from '../database/schema/accounts.js';
-import {projects, userSettings} from '../database/schema/records.js';
+import {projects} from '../database/schema/records.js';
 import {removeAccountFiles} from '../images/fileStore.js';
 import {lockAccount} from '../records/accountClock.js';
 import {RECORD_TYPES} from '../records/recordTypes.js';
-import {findRecords, saveRecord, SERVER_DEVICE_ID} from '../records/storage.js';
+import {saveRecord, SERVER_DEVICE_ID} from '../records/storage.js';
 import {hashSecret} from './secrets.js';
 import {setSubscription} from './subscriptions.js';
 
@@ -88,14 +88,4 @@ export async function deleteAccount(database, imageDirectory, userId) {
     await connection.delete(users).where(eq(users.id, userId));
     await removeAccountFiles(imageDirectory, userId);
   });
-}
-
-export async function getSettings(database, userId) {
-  const [settings] = await findRecords(
-    database,
-    userId,
-    RECORD_TYPES.userSettings,
-    eq(userSettings.id, userId),
-  );
-  return settings;
 }

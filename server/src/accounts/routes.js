@@ -1,6 +1,6 @@
 import {Router} from 'express';
 import {ApiError} from '../http/ApiError.js';
-import {getSettings} from './accounts.js';
+import {getSettings} from '../records/settings.js';
 import {getBearerToken} from './middleware.js';
 import {confirmPasswordReset, requestPasswordReset} from './passwordReset.js';
 import {createRateLimits} from './rateLimits.js';

@@ -4,10 +4,10 @@ import {fileURLToPath} from 'node:url';
 import cookieParser from 'cookie-parser';
 import express, {Router} from 'express';
 import {z} from 'zod';
-import {getSettings} from '../accounts/accounts.js';
 import {ApiError} from '../http/ApiError.js';
 import {resolveError} from '../http/errors.js';
 import {createImageSender} from '../images/imageFiles.js';
+import {getSettings} from '../records/settings.js';
 import {formatOrderNumber} from './format.js';
 import {createOrderCsv, getPriceView, PRICE_VIEWS} from './orders.js';
 import {

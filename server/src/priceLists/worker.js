@@ -1,6 +1,5 @@
 // Runs in a worker thread with its own database connection, so that neither
 // parsing nor a large result set occupies the thread that serves requests.
-import {getSettings} from '../accounts/accounts.js';
 import {
   closeDatabase,
   openDatabase,
@@ -10,7 +9,8 @@ import {ApiError} from '../http/ApiError.js';
 import {unwrapQueryError} from '../http/errors.js';
 import {lockAccount} from '../records/accountClock.js';
 import {RECORD_TYPES} from '../records/recordTypes.js';
-import {findRecords} from '../records/storage.js';
+import {getSettings} from '../records/settings.js';
+import {listRecords} from '../records/storage.js';
 import {planImport} from './planImport.js';
 import {countRows, describePlan} from './preview.js';
 import {readSheets} from './readSheets.js';
@@ -19,7 +19,7 @@ import {getUploadContent} from './uploads.js';
 
 async function planForAccount(connection, userId, sheets, {options, shapes}) {
   const {defaultTaxRate} = await getSettings(connection, userId);
-  const existingProducts = await findRecords(
+  const existingProducts = await listRecords(
     connection,
     userId,
     RECORD_TYPES.product,

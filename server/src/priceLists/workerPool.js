@@ -6,6 +6,8 @@ import {createTooLargeError} from './limits.js';
 const MAXIMUM_THREAD_COUNT = 2;
 const MAXIMUM_QUEUE_LENGTH = 8;
 const MAXIMUM_HEAP_MEGABYTES = 1024;
+// Parsing allocates many short-lived objects; the default size spends more time collecting them.
+const YOUNG_GENERATION_MEGABYTES = 192;
 const OPERATION_TIMEOUT_MS = MINUTE_MS;
 
 /** Threads start on first use and stop when idle. */
@@ -15,7 +17,10 @@ export function createPriceListWorkers({databaseUrl}) {
     minThreads: 0,
     maxThreads: MAXIMUM_THREAD_COUNT,
     idleTimeout: 5 * MINUTE_MS,
-    resourceLimits: {maxOldGenerationSizeMb: MAXIMUM_HEAP_MEGABYTES},
+    resourceLimits: {
+      maxOldGenerationSizeMb: MAXIMUM_HEAP_MEGABYTES,
+      maxYoungGenerationSizeMb: YOUNG_GENERATION_MEGABYTES,
+    },
   });
 
   function convertPoolError(error) {

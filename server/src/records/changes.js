@@ -2,7 +2,7 @@ import {and, eq, gt, sql} from 'drizzle-orm';
 import {definePreparedQuery, runInTransaction} from '../database/connection.js';
 import {recordVersions} from '../database/schema/records.js';
 import {RECORD_TYPES} from './recordTypes.js';
-import {toTombstone} from './storage.js';
+import {toRecord} from './storage.js';
 
 const SNAPSHOT = {isolationLevel: 'repeatable read', accessMode: 'read only'};
 
@@ -16,6 +16,8 @@ const selectVersionsSince = definePreparedQuery(
         and(
           eq(recordVersions.userId, sql.placeholder('userId')),
           gt(recordVersions.serverCommittedAt, sql.placeholder('since')),
+          // Matches the predicate of the index record_versions_commit_order.
+          sql`${recordVersions.serverCommittedAt} > 0`,
         ),
       )
       .orderBy(recordVersions.serverCommittedAt)
@@ -47,18 +49,8 @@ async function loadFields(connection, userId, versions) {
 }
 
 function toChange(version, fieldsByKey) {
-  const {type, id, clientModifiedAt, deviceId, serverCommittedAt, isDeleted} =
-    version;
-  const record = isDeleted
-    ? toTombstone(version)
-    : {
-        ...fieldsByKey.get(`${type}:${id}`),
-        clientModifiedAt,
-        deviceId,
-        serverCommittedAt,
-        isDeleted,
-      };
-  return {type, record};
+  const {type, id} = version;
+  return {type, record: toRecord(version, fieldsByKey.get(`${type}:${id}`))};
 }
 
 /** Returns one page of the records committed after `since`, read from one snapshot. */

@@ -103,33 +103,6 @@ export async function saveRecord(connection, userId, recordType, record) {
   return {...fields, ...stamp};
 }
 
-/** Returns the account's live records of one type that satisfy `condition`. */
-export function findRecords(
-  connection,
-  userId,
-  {name, table, fieldColumns},
-  condition,
-) {
-  return connection
-    .select({...fieldColumns, ...STAMP_COLUMNS})
-    .from(table)
-    .innerJoin(
-      recordVersions,
-      and(
-        eq(recordVersions.userId, table.userId),
-        eq(recordVersions.id, table.id),
-        eq(recordVersions.type, name),
-      ),
-    )
-    .where(
-      and(
-        eq(table.userId, userId),
-        eq(recordVersions.isDeleted, false),
-        condition,
-      ),
-    );
-}
-
 export function matchRecord(table, userId, id) {
   return and(eq(table.userId, userId), eq(table.id, id));
 }
@@ -151,17 +124,45 @@ export function toTombstone({
   };
 }
 
-/** Returns the live record or the tombstone that `version` describes. */
+/** Returns the tombstone of `version`, or the live record with its stamp and `fields`. */
+export function toRecord(version, fields) {
+  const {clientModifiedAt, deviceId, serverCommittedAt, isDeleted} = version;
+  return isDeleted
+    ? toTombstone(version)
+    : {...fields, clientModifiedAt, deviceId, serverCommittedAt, isDeleted};
+}
+
 export async function readVersion(connection, version) {
-  if (version.isDeleted) {
-    return toTombstone(version);
-  }
-  const recordType = RECORD_TYPES[version.type];
-  const [record] = await findRecords(
-    connection,
-    version.userId,
-    recordType,
-    eq(recordType.table.id, version.id),
-  );
-  return record;
+  const {table, fieldColumns} = RECORD_TYPES[version.type];
+  const [fields] = await connection
+    .select(fieldColumns)
+    .from(table)
+    .where(matchRecord(table, version.userId, version.id));
+  return toRecord(version, fields);
+}
+
+/** Returns all of the account's live records of one type. */
+export async function listRecords(
+  connection,
+  userId,
+  {name, table, fieldColumns},
+) {
+  // Not a join: until the tables are analysed after a large import, PostgreSQL
+  // expects one row for the account and chooses a quadratic nested loop.
+  const versions = await connection
+    .select()
+    .from(recordVersions)
+    .where(
+      and(
+        eq(recordVersions.userId, userId),
+        eq(recordVersions.type, name),
+        eq(recordVersions.isDeleted, false),
+      ),
+    );
+  const rows = await connection
+    .select(fieldColumns)
+    .from(table)
+    .where(eq(table.userId, userId));
+  const fieldsById = new Map(rows.map(row => [row.id, row]));
+  return versions.map(version => toRecord(version, fieldsById.get(version.id)));
 }

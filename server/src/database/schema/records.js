@@ -71,10 +71,11 @@ export const recordVersions = pgTable(
   },
   table => [
     primaryKey({columns: [table.userId, table.id, table.type]}),
-    uniqueIndex('record_versions_commit_order').on(
-      table.userId,
-      table.serverCommittedAt,
-    ),
+    // The predicate is always true. It keeps the planner from using this index
+    // to find a record by id, which would scan the whole account.
+    uniqueIndex('record_versions_commit_order')
+      .on(table.userId, table.serverCommittedAt)
+      .where(sql`${table.serverCommittedAt} > 0`),
     index('record_versions_project').on(table.projectId, table.userId),
   ],
 );
