@@ -21,10 +21,9 @@ const EMERALD_ROOM = {
 // Software rendering is faster in a small window.
 test.use({viewport: {width: 720, height: 560}});
 
-/** Returns the mean colour at the centre of the finished picture. */
-async function getCentreColour(app) {
+/** Returns the mean colour around a point of the finished picture. */
+async function getColour(app, {x, y}) {
   await waitForRoomPicture(app);
-  const {x, y} = await getPoint(getRoomPicture(app));
   const clip = {
     x: x - SAMPLE_SIZE_PX / 2,
     y: y - SAMPLE_SIZE_PX / 2,
@@ -34,6 +33,10 @@ async function getCentreColour(app) {
   const {channels} = await sharp(await app.page.screenshot({clip})).stats();
   const [red, green, blue] = channels.map(channel => channel.mean);
   return {red, green, blue};
+}
+
+async function getCentreColour(app) {
+  return getColour(app, await getPoint(getRoomPicture(app)));
 }
 
 async function expectTilesAtCentre(app) {
@@ -69,12 +72,31 @@ test('dragging orbits the room', async ({app}) => {
   ).toBeVisible();
 });
 
+test('pinching magnifies the room', async ({app}) => {
+  const {x, y} = await getPoint(getRoomPicture(app));
+  const besideRoom = {x: x - 260, y: y - 60};
+  const background = await getColour(app, besideRoom);
+  await app.pinch(getRoomPicture(app), 3);
+  expect((await getColour(app, besideRoom)).red).toBeLessThan(
+    background.red - 10,
+  );
+});
+
+test('dragging up walks into the room', async ({app}) => {
+  await app.tap('Walk', 'radio');
+  const marker = app.getByRole('img', /^Plan, /).locator('circle');
+  await waitForRoomPicture(app);
+  const start = await getPoint(marker);
+  const {x, y} = await getPoint(getRoomPicture(app));
+  await app.drag({x, y: y + 80}, {x, y: y - 80});
+  expect((await getPoint(marker)).y).toBeLessThan(start.y - 20);
+});
+
 test('a mirror shows the wall behind the viewer', async ({app}) => {
   await tapPlan(app, -25);
   await expect(
     app.getByRole('img', 'Plan, looking towards wall B'),
   ).toBeVisible();
-  await waitForRoomPicture(app);
   await expectTilesAtCentre(app);
 });
 

@@ -42,7 +42,6 @@ function createDepthTarget(size) {
 /** Computes the diffuse lighting of a room into the `lightmap` uniform. */
 export function createLightBaker(renderer, uniforms) {
   const atlas = createDepthTarget(ATLAS_SIZE);
-  const emptyAtlas = createDepthTarget(1);
   const gathered = new WebGLRenderTarget(1, 1, {depthBuffer: false});
   const lightmap = new WebGLRenderTarget(1, 1, {depthBuffer: false});
   // A plane casts from its back only, so that it never shadows itself.
@@ -84,20 +83,11 @@ export function createLightBaker(renderer, uniforms) {
     drawList(renderer, list);
   }
 
-  function releaseShadows() {
-    setUniforms(uniforms, {
-      hasShadows: false,
-      depthAtlas: emptyAtlas.depthTexture,
-    });
-    atlas.dispose();
-  }
-
-  clearTarget(emptyAtlas);
   setUniforms(uniforms, {
     viewIndex: 0,
     ambientDirections: getAmbientDirections(),
     gathered: gathered.texture,
-    lightmap: lightmap.texture,
+    depthAtlas: atlas.depthTexture,
   });
 
   return {
@@ -105,12 +95,13 @@ export function createLightBaker(renderer, uniforms) {
       {lights, bounds},
       {geometries, lightmapSize: {height, chartRowCount}},
     ) {
-      releaseShadows();
       gathered.setSize(LIGHTMAP_WIDTH, height);
       lightmap.setSize(LIGHTMAP_WIDTH, height);
       const centre = bounds.min.clone().lerp(bounds.max, 0.5);
       setUniforms(uniforms, {
         ...getLightSampleUniforms(lights),
+        hasLightmap: false,
+        lightmap: null,
         roomSphere: [...centre.toArray(), centre.distanceTo(bounds.max) * 1.02],
         lightmapSize: [LIGHTMAP_WIDTH, height],
         chartRowCount,
@@ -152,23 +143,23 @@ export function createLightBaker(renderer, uniforms) {
           .forEach(view => drawView(...view));
         yield;
       }
-      setUniforms(uniforms, {hasShadows: true, depthAtlas: atlas.depthTexture});
     },
 
-    /** Updates the lightmap from the lights, and from the shadows and the probe once they exist. */
+    /** Updates the lightmap from the lights, the depth views and, once it exists, the probe. */
     gather() {
       clearTarget(gathered);
       drawList(renderer, lists.receivers);
       renderer.setRenderTarget(lightmap);
       blurPass.draw(renderer);
+      setUniforms(uniforms, {hasLightmap: true, lightmap: lightmap.texture});
     },
 
-    releaseShadows,
+    /** Frees the atlas's 33 MB until the next drawShadows. */
+    releaseShadows: () => atlas.dispose(),
 
     dispose() {
       [
         atlas,
-        emptyAtlas,
         gathered,
         lightmap,
         planeDepth,

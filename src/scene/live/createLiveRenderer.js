@@ -56,7 +56,7 @@ function getMainView(
 }
 
 /**
- * Draws a scene description in real time. The first frame has unshadowed light;
+ * Draws a scene description in real time. The first frame has plain shading;
  * each `refine` call then does a short step towards baked shadows and reflections.
  *
  * @param {{background: string, capColour: string, sideColour: string}} options.colours
@@ -115,7 +115,9 @@ export function createLiveRenderer(
 
   /** Returns the uniforms with which the main view samples the reflection. */
   function drawReflection(mainView, screenSize) {
-    const view = findReflectionView(room.mirrors, mainView);
+    // The first frames leave the reflection out, to appear sooner.
+    const view =
+      uniforms.hasLightmap.value && findReflectionView(room.mirrors, mainView);
     if (!view) {
       return {};
     }
@@ -218,9 +220,6 @@ export function createLiveRenderer(
       probe.setRoom(description, toScenePoint(position, PROBE_HEIGHT_MM));
       baker.setRoom(description, merged);
       pendingSteps = [bakeLighting()];
-      if (isFirstRoom) {
-        baker.gather();
-      }
       // A later change bakes at once, so that the shadows do not blink.
       while (!isFirstRoom && pendingSteps.length > 0) {
         refine();

@@ -88,7 +88,6 @@ export const GATHER_SHADERS = {
     const float MAX_BOUNCE_RADIANCE = 1.1;
     const float OCCLUDER_REFLECTANCE = 0.42;
     uniform highp sampler2DShadow depthAtlas;
-    uniform bool hasShadows;
     in vec3 samplePosition;
     flat in vec4 sampleNormal;
     out vec4 colour;
@@ -97,7 +96,7 @@ export const GATHER_SHADERS = {
       vec3 point = clip.xyz / max(clip.w, 1e-4) * 0.5 + 0.5;
       vec2 cell = vec2(view % ATLAS_VIEWS_PER_SIDE, view / ATLAS_VIEWS_PER_SIDE);
       vec2 uv = (cell + clamp(point.xy, 1.0 / VIEW_SIZE, 1.0 - 1.0 / VIEW_SIZE)) / float(ATLAS_VIEWS_PER_SIDE);
-      return hasShadows ? textureLod(depthAtlas, vec3(uv, point.z), 0.0) : 1.0;
+      return textureLod(depthAtlas, vec3(uv, point.z), 0.0);
     }
 
     vec3 gatherDirect(vec3 position, vec3 normal, float offsetTexels) {
@@ -121,8 +120,7 @@ export const GATHER_SHADERS = {
       float ceilingWeight = smoothstep(roomMax.y - 0.5, roomMax.y, position.y);
       vec4 sum = vec4(0.0);
       float totalWeight = 1e-6;
-      int viewCount = hasShadows ? AMBIENT_VIEW_COUNT : 0;
-      for (int index = 0; index < viewCount; index++) {
+      for (int index = 0; index < AMBIENT_VIEW_COUNT; index++) {
         vec3 direction = ambientDirections[index];
         float weight = dot(direction, normal);
         if (weight > 0.0) {
@@ -134,7 +132,7 @@ export const GATHER_SHADERS = {
           totalWeight += weight;
         }
       }
-      vec4 mean = hasShadows ? sum / totalWeight : vec4(ambientRadiance, 1.0);
+      vec4 mean = sum / totalWeight;
       // A blocking item reflects light too, less so where it encloses the point.
       vec3 fromItems = ambientRadiance * (1.0 - mean.a) * OCCLUDER_REFLECTANCE * (0.55 + 1.3 * mean.a);
       return vec4(mean.rgb + fromItems, mean.a);
@@ -197,9 +195,11 @@ export const ROOM_SHADERS = {
     ${SURFACE_CHUNK}
     ${LIGHTMAP_CHUNK}
     ${PROBE_CHUNK}
+    const vec3 UNBAKED_LIGHT_DIRECTION = vec3(0.09, 0.24, 0.04);
     const float MAX_PROBE_LEVEL = 6.5;
     const float PROBE_EMISSION_GAIN = 3.0;
     uniform mediump sampler2D lightmap;
+    uniform bool hasLightmap;
     uniform vec3 eyePosition;
     uniform bool isProbePass;
     uniform mediump sampler2D reflection;
@@ -217,6 +217,7 @@ export const ROOM_SHADERS = {
       vec2 footprint = vec2(length(vec2(dFdx(surfaceUv.x), dFdy(surfaceUv.x))), length(vec2(dFdx(surfaceUv.y), dFdy(surfaceUv.y))));
       Surface surface = evaluateSurface(surfaceTags.x, surfaceUv, normalize(worldNormal), footprint);
       vec4 light = decodeIllumination(surfaceTags.y == 1 ? textureLod(lightmap, lightSample.xy, 0.0) : lightSample);
+      light = hasLightmap ? light : vec4(vec3(0.76 + dot(surface.normal, UNBAKED_LIGHT_DIRECTION)), 1.0);
 
       float smoothness = 1.0 - surface.roughness;
       float grazing = pow(1.0 - min(abs(dot(surface.normal, toEye)), 1.0), 5.0);

@@ -30,7 +30,7 @@ function getCarcassDepth(depth) {
   return depth - FRONT_INSET_MM - BOARD_MM - 2;
 }
 
-/** Sides, bottom and back, open at the top, with a dark lining behind the gaps of the fronts. */
+/** Sides, bottom and back, open at the top, with a dark sheet that shows in the gaps of the fronts. */
 function buildCarcass({width, depth}, yRange, grainAxis) {
   const [left, right] = getRange(width - 4);
   const zRange = [0, getCarcassDepth(depth)];
@@ -57,7 +57,7 @@ function buildCarcass({width, depth}, yRange, grainAxis) {
       createPane(
         [left + 2, right - 2],
         [yRange[0] + 2, yRange[1]],
-        zRange[1] + 1,
+        depth - FRONT_INSET_MM - GAP_MM,
       ),
     ],
   };
