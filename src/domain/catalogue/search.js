@@ -1,8 +1,9 @@
 import {CATEGORIES} from './shapes';
 
-const NON_ASCII_PATTERN = /[^ -~]/g;
+const NON_ASCII_PATTERN = /[\u0080-\uffff]/g;
 const COMBINING_MARK_PATTERN = /[\u0300-\u036f]/g;
 const TERM_SEPARATOR_PATTERN = /[\s,-]+/;
+const KEY_SEPARATOR = '\0';
 
 // Starts with the characters that Unicode normalisation does not decompose, and
 // caches the rest, because String.normalize is slow.
@@ -35,60 +36,62 @@ export function normalizeSearchText(text) {
   return text.toLowerCase().replace(NON_ASCII_PATTERN, getBaseCharacter);
 }
 
-// Products are immutable, so an edit re-indexes only the edited product.
-const entriesByProduct = new WeakMap();
-
-function getIndexEntry(product) {
-  let entry = entriesByProduct.get(product);
-  if (!entry) {
-    const {name, code, supplier, category, widthMm, depthMm, heightMm} =
-      product;
-    const size = `${widthMm}x${category === 'tile' ? heightMm : depthMm}`;
-    // The name comes first, so `text` is also the sort key. Without hyphens,
-    // "BT1700" and "BT-1700" both find BT-1700.
-    const text = normalizeSearchText(
-      `${name} |${code}| ${supplier} ${category} ${size}`,
-    ).replaceAll('-', '');
-    entry = {product, text};
-    entriesByProduct.set(product, entry);
-  }
-  return entry;
-}
-
-function compareEntries(first, second) {
-  if (first.text === second.text) {
-    return 0;
-  }
-  return first.text < second.text ? -1 : 1;
-}
-
-/** The user's own products by name, then the unedited generic shapes. */
-function buildSortedEntries(products) {
-  const ownEntries = [];
-  const genericEntries = [];
-  for (const product of products) {
-    const entries =
-      product.clientModifiedAt === 0 ? genericEntries : ownEntries;
-    entries.push(getIndexEntry(product));
-  }
-  return ownEntries.sort(compareEntries).concat(genericEntries);
+/** The name comes first, so the key sorts by name. `index` follows the last space. */
+function formatSortKey(product, index) {
+  const {name, code, supplier, category, widthMm, depthMm, heightMm} = product;
+  const secondSizeMm = category === 'tile' ? heightMm : depthMm;
+  return `${name} |${code}| ${supplier} ${category} ${widthMm}x${secondSizeMm} ${index}`;
 }
 
 /**
- * Builds the index that `searchProducts` reads. A category is indexed when it
- * is first searched, so a screen that shows one category pays for that one only.
+ * Returns {product, text} in name order. The keys are normalised as one string
+ * and sorted without a comparator, so that both steps run in native code.
+ */
+function buildSortedEntries(products) {
+  if (products.length === 0) {
+    return [];
+  }
+  // Without hyphens, "BT1700" and "BT-1700" both find BT-1700.
+  const keys = normalizeSearchText(
+    products.map(formatSortKey).join(KEY_SEPARATOR),
+  )
+    .replaceAll('-', '')
+    .split(KEY_SEPARATOR);
+  return keys.sort().map(key => {
+    const textLength = key.lastIndexOf(' ');
+    return {
+      product: products[Number(key.slice(textLength))],
+      text: key.slice(0, textLength),
+    };
+  });
+}
+
+/**
+ * Builds the index that `searchProducts` reads: each category's own products by
+ * name, then its unedited generic shapes. A category is indexed when it is first
+ * searched.
  */
 export function buildSearchIndex(products) {
   const groups = new Map(
-    CATEGORIES.map(category => [category, {products: [], entries: null}]),
+    CATEGORIES.map(category => [
+      category,
+      {ownProducts: [], genericProducts: [], entries: null},
+    ]),
   );
   for (const product of products) {
-    groups.get(product.category).products.push(product);
+    const group = groups.get(product.category);
+    (product.clientModifiedAt === 0
+      ? group.genericProducts
+      : group.ownProducts
+    ).push(product);
   }
   return {
     getEntries(category) {
       const group = groups.get(category);
-      group.entries ??= buildSortedEntries(group.products);
+      group.entries ??= buildSortedEntries(group.ownProducts).concat(
+        // Indexed one by one, so that they keep the order of their shapes.
+        ...group.genericProducts.map(product => buildSortedEntries([product])),
+      );
       return group.entries;
     },
   };

@@ -61,6 +61,11 @@ describe('searchProducts', () => {
     expect(findNames([vanity, bath], {query: '.*('})).toEqual([]);
   });
 
+  test('does not match the index of a product', () => {
+    const products = ['A', 'B', 'C'].map(name => buildEntry(name));
+    expect(findNames(products, {query: '2'})).toEqual([]);
+  });
+
   test('returns only the given categories', () => {
     expect(findNames([vanity, bath], {categories: ['bath']})).toEqual([
       bath.name,
