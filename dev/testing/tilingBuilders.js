@@ -5,6 +5,14 @@ import {DEMO_USER_ID} from '../demo/buildDemoDesign';
 export const TILE_SHAPE_ID = 'tileWhiteGloss';
 export const OTHER_TILE_SHAPE_ID = 'tileSageGloss';
 
+/** The product fields of sheet flooring. */
+export const SHEET_FIELDS = {
+  unit: 'm²',
+  tilesPerBox: null,
+  tileWidthMm: 3000,
+  tileHeightMm: 2000,
+};
+
 const DEMO_PRODUCTS = buildDemoProducts(DEMO_USER_ID);
 
 /**

@@ -10,7 +10,7 @@ import {
   findProductShortfall,
   getOrderedTileCount,
 } from 'domain/tiling/shortfalls';
-import {isSheetProduct} from 'domain/tiling/tileProduct';
+import {isSheetProduct, isSoldByArea} from 'domain/tiling/tileProduct';
 import {calculateTileUsage} from 'domain/tiling/usage';
 import {useFormatMoney} from 'hooks/useFormatMoney';
 import {useLayout} from 'hooks/useLayout';
@@ -38,7 +38,7 @@ export function QuantityFigures({usage, areaMm2, areaLabel, countLabel}) {
   const {product, tileCount, boxCount, partLine} = usage;
   const figures = [
     [text.formatArea(areaMm2), areaLabel],
-    isSheetProduct(product)
+    isSoldByArea(product)
       ? [
           strings.parts.formatQuantity(partLine.quantity, partLine.unit),
           text.toOrder,

@@ -6,7 +6,7 @@ import {Dialog} from 'common/Modal/Dialog';
 import {Text} from 'common/Text/Text';
 import {ProductPicture} from 'components/ProductCard/ProductPicture';
 import {findWall} from 'domain/room/outline';
-import {getTileSize, isSheetProduct} from 'domain/tiling/tileProduct';
+import {getTileSize, isSoldByArea} from 'domain/tiling/tileProduct';
 import {useFormatMoney} from 'hooks/useFormatMoney';
 import strings from 'localization/en';
 import {ConsumptionCheck, QuantityFigures} from './Quantities';
@@ -19,9 +19,9 @@ function Working({design, usage}) {
   const formatPrice = useFormatMoney();
   const {product, boxCount, partLine} = usage;
   const {quantity, unit, unitPrice, lineTotal} = partLine;
-  const formatAreaWorking = isSheetProduct(product)
-    ? text.formatSheetWorking
-    : text.formatAreaWorking;
+  const formatAreaWorking = isSoldByArea(product)
+    ? text.formatGrossAreaWorking
+    : text.formatTileCountWorking;
   const rows = [
     ...usage.areas.map(entry => [
       text.formatSurface(findWall(design.outline, entry.area.surface)),

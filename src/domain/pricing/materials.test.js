@@ -1,4 +1,5 @@
 import {buildPricedDesign} from '../../../dev/testing/pricingBuilders';
+import {SHEET_FIELDS} from '../../../dev/testing/tilingBuilders';
 import {estimateMaterials, findMaterialSuggestions} from './materials';
 
 describe('estimateMaterials', () => {
@@ -54,10 +55,7 @@ describe('estimateMaterials', () => {
 
   test('sheet flooring takes neither', () => {
     expect(
-      estimateQuantities(
-        {shapeId: 'tileLimestone', walls: null},
-        {unit: 'm²', tilesPerBox: null},
-      ),
+      estimateQuantities({shapeId: 'tileLimestone', walls: null}, SHEET_FIELDS),
     ).toEqual({});
   });
 });

@@ -1,10 +1,13 @@
 import Big from 'big.js';
+import {getTileSize} from '../tiling/tileProduct';
 import {multiplyPrice} from './money';
 
 const MM2_PER_M2 = 1_000_000;
 
-function getPricedUnitsPerBox({unit, tilesPerBox, tileWidthMm, tileHeightMm}) {
+function getPricedUnitsPerBox(product) {
+  const {unit, tilesPerBox} = product;
   if (unit === 'm²') {
+    const {tileWidthMm, tileHeightMm} = getTileSize(product);
     return new Big(tileWidthMm * tileHeightMm * tilesPerBox).div(MM2_PER_M2);
   }
   return unit === 'each' ? tilesPerBox : 1;

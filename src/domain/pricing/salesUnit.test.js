@@ -23,6 +23,19 @@ test.each([
   },
 );
 
+test('a boxed tile without a tile size is measured by its overall size', () => {
+  const product = {
+    ...TILE,
+    tileWidthMm: null,
+    tileHeightMm: null,
+    widthMm: 600,
+    heightMm: 600,
+    unit: 'm²',
+    unitPrice: 47.5,
+  };
+  expect(getSalesUnit(product).unitPrice).toBe(51.3);
+});
+
 test('the cost price is converted like the selling price', () => {
   const product = {...TILE, unit: 'm²', unitPrice: null, costPrice: 25};
   expect(getSalesUnit(product).costPrice).toBe(27);

@@ -92,14 +92,15 @@ export function removeTileArea(design, areaId) {
   return [removeArea(findArea(design, areaId))];
 }
 
-/** Swaps an area's tile. Its joint and waste stay, except between a tile and a sheet. */
+/** Swaps an area's tile. Its layout, joint and waste stay, except between a tile and a sheet. */
 export function setTileAreaProduct(
   design,
   areaId,
   {product, defaultWastePct, overrides = {}},
 ) {
   const area = findArea(design, areaId);
-  const fields = getProductFields(product, area.layout, defaultWastePct);
+  const layout = isSheetProduct(product) ? 'straight' : area.layout;
+  const fields = getProductFields(product, layout, defaultWastePct);
   const isSameKind =
     isSheetProduct(product) ===
     isSheetProduct(design.productsById[area.productId]);
@@ -110,7 +111,7 @@ export function setTileAreaProduct(
     putArea(
       adoptShifts(
         design,
-        {...area, ...fields, ...keptFields, ...overrides},
+        {...area, layout, ...fields, ...keptFields, ...overrides},
         product,
       ),
     ),

@@ -1,6 +1,7 @@
 import {applyChangesToDesign} from 'domain/design';
 import {
   OTHER_TILE_SHAPE_ID,
+  SHEET_FIELDS,
   buildTiledDesign,
   findTileProduct,
   getWallId,
@@ -57,8 +58,25 @@ describe('tileSurface', () => {
   });
 
   test('a sheet product starts with no waste', () => {
-    const design = buildTiledDesign({tile: {unit: 'm²', tilesPerBox: null}});
+    const design = buildTiledDesign({tile: SHEET_FIELDS});
     expect(tileSurface(design, getOptions(design))[0].record.wastePct).toBe(0);
+  });
+
+  test('a tile priced per m² starts with the default waste', () => {
+    const design = buildTiledDesign({tile: {unit: 'm²', tilesPerBox: null}});
+    expect(tileSurface(design, getOptions(design))[0].record.wastePct).toBe(10);
+  });
+
+  test('a sheet that replaces a herringbone is laid straight', () => {
+    const design = buildTiledDesign({
+      tile: SHEET_FIELDS,
+      tiles: [
+        {walls: [0], shapeId: OTHER_TILE_SHAPE_ID, layout: 'herringbone'},
+      ],
+    });
+    expect(tileSurface(design, getOptions(design))[0].record.layout).toBe(
+      'straight',
+    );
   });
 });
 

@@ -1,10 +1,23 @@
+import {roundUpAreaM2} from 'domain/pricing/salesUnit';
 import {putRecord} from 'domain/recordChanges';
 import {calculateProductConsumption} from './consumption';
 import {WASTE_LIMITS_PCT} from './limits';
-import {isSheetProduct} from './tileProduct';
+import {getTileSize, isSheetProduct, isSoldByArea} from './tileProduct';
 import {calculateTileUsage, summariseProductUsage} from './usage';
 
-export function getOrderedTileCount({product, tileCount, boxCount}) {
+const MM2_PER_M2 = 1_000_000;
+
+export function getOrderedTileCount({
+  product,
+  tileCount,
+  boxCount,
+  grossAreaMm2,
+}) {
+  if (isSoldByArea(product)) {
+    const {tileWidthMm, tileHeightMm} = getTileSize(product);
+    const orderedAreaMm2 = Math.round(roundUpAreaM2(grossAreaMm2) * MM2_PER_M2);
+    return Math.floor(orderedAreaMm2 / (tileWidthMm * tileHeightMm));
+  }
   return boxCount === null ? tileCount : boxCount * product.tilesPerBox;
 }
 

@@ -30,7 +30,6 @@ export function calculateTileCount({
   return new CeilingBig(netAreaMm2)
     .times(new Big(wastePct).plus(100))
     .div(cellAreaMm2.times(100))
-
     .toNumber();
 }
 

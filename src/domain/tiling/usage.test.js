@@ -1,6 +1,7 @@
 import {applyChangesToDesign} from 'domain/design';
 import {
   OTHER_TILE_SHAPE_ID,
+  SHEET_FIELDS,
   buildTiledDesign,
   describeBoxing,
 } from '../../../dev/testing/tilingBuilders';
@@ -191,12 +192,23 @@ describe('findTileShortfalls', () => {
     );
   });
 
+  test('a tile ordered by area counts the whole tiles that the area holds', () => {
+    // 4.84 m² + 10% is ordered as 5.4 m², or 15 tiles; 16 tiles need 5.8 m².
+    const design = buildTiledDesign({
+      ...shortFloor,
+      tile: {...SQUARE_600, unit: 'm²', tilesPerBox: null},
+    });
+    expect(findTileShortfalls(design)).toMatchObject([
+      {orderedTileCount: 15, consumedTileCount: 16, wastePct: 18},
+    ]);
+  });
+
   test('a sheet product is never short', () => {
     expect(
       findTileShortfalls(
         buildTiledDesign({
           ...shortFloor,
-          tile: {...SQUARE_600, unit: 'm²', tilesPerBox: null},
+          tile: SHEET_FIELDS,
         }),
       ),
     ).toEqual([]);

@@ -55,7 +55,7 @@ export default {
     thickness: 'Thickness',
     tilesPerBox: 'Tiles per box',
     tilesPerBoxHint:
-      'Leave empty for loose tiles, sheet flooring or wall panels.',
+      'Leave empty for loose tiles. For sheet flooring or wall panels, also price per m² and give a side of 2000 mm or more.',
     price: 'Price before tax',
     priceUnit: 'Priced per',
     units: {each: 'Item', 'm²': 'm²', box: 'Box'},

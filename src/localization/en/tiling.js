@@ -121,12 +121,12 @@ export default {
   ) =>
     `${wholeCount} whole and ${formatCount(cutCount, 'cut piece')} need ${formatTiles(consumedTileCount)}, but the order has ${orderedTileCount}.`,
   raiseWaste: wastePct => `Raise waste to ${wastePct}%`,
-  formatAreaWorking: (
+  formatTileCountWorking: (
     {area, netAreaMm2, tileCount},
     {tileWidthMm, tileHeightMm},
   ) =>
     `${formatArea(netAreaMm2, 3)} ÷ (${tileWidthMm + area.jointMm} × ${tileHeightMm + area.jointMm} mm) + ${area.wastePct}% = ${formatTiles(tileCount)}`,
-  formatSheetWorking: ({area, netAreaMm2}) =>
+  formatGrossAreaWorking: ({area, netAreaMm2}) =>
     `${formatArea(netAreaMm2, 3)} + ${area.wastePct}%`,
   formatBoxWorking: ({tileCount, boxCount, product}) =>
     `${formatTiles(tileCount)} ÷ ${product.tilesPerBox} = ${formatBoxes(boxCount)}`,
