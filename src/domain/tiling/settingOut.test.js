@@ -1,6 +1,10 @@
 import {applyChangesToDesign} from 'domain/design';
 import {putRecord} from 'domain/recordChanges';
-import {buildTiledDesign, getWallId} from '../../../dev/testing/tilingBuilders';
+import {
+  buildTiledDesign,
+  describeBoxing,
+  getWallId,
+} from '../../../dev/testing/tilingBuilders';
 import {calculateConsumption} from './consumption';
 import {getTilePolygon, locateTile, toFacePoint} from './lattice';
 import {describePiece} from './pieceShape';
@@ -94,6 +98,89 @@ describe('setting out', () => {
       piece => describePiece(piece, region.pattern).widthMm,
     );
     expect(Math.min(...pieceWidths)).toBeGreaterThan(50);
+  });
+
+  test('changes the centre line to avoid a sliver beside a door', () => {
+    const region = getRegion({
+      openings: [{type: 'door', wall: 0, offsetMm: 610}],
+      tiles: [{walls: [0]}],
+    });
+    expect(getLengths(getSettingOutMarks(region).x)).toEqual([
+      300, 310, 128, 600, 300,
+    ]);
+  });
+
+  test('avoids a sliver beside boxing on a wall', () => {
+    const region = getRegion({
+      items: [describeBoxing({offsetMm: 1210})],
+      tiles: [{walls: [0]}],
+    });
+    expect(getLengths(getSettingOutMarks(region).x)).toEqual([
+      300, 600, 310, 90, 600, 300,
+    ]);
+  });
+
+  test('avoids a sliver beside boxing on a floor', () => {
+    const region = getRegion(
+      {items: [describeBoxing({offsetMm: 1210})], tiles: [{walls: null}]},
+      null,
+    );
+    expect(Math.abs(region.pattern.origin.x % 600)).toBe(300);
+  });
+
+  test('moves the courses to avoid a sliver under a window', () => {
+    const region = getRegion({
+      openings: [
+        {
+          type: 'window',
+          wall: 0,
+          offsetMm: 600,
+          widthMm: 1200,
+          sillMm: 910,
+          heightMm: 800,
+        },
+      ],
+      tiles: [{walls: [0]}],
+    });
+    expect(getLengths(getSettingOutMarks(region).y)).toEqual([
+      150, 600, 160, 240, 300, 150,
+    ]);
+  });
+
+  test('keeps a whole tile at an exposed top edge despite a window', () => {
+    const region = getRegion({
+      openings: [
+        {
+          type: 'window',
+          wall: 0,
+          offsetMm: 0,
+          widthMm: 600,
+          sillMm: 910,
+          heightMm: 800,
+        },
+      ],
+      tiles: [{walls: [0], toHeightMm: 1200}],
+    });
+    expect(getLengths(getSettingOutMarks(region).y)).toEqual([1200]);
+  });
+
+  test('starts beside a central door rather than in it', () => {
+    const region = getRegion({
+      openings: [{type: 'door', wall: 0, offsetMm: 700}],
+      tiles: [{walls: [0]}],
+    });
+    expect(getSettingOutMarks(region).start).toEqual({x: 1800, y: 0});
+  });
+
+  test('dimensions a herringbone from each edge to its nearest point', () => {
+    const region = getRegion({tiles: [{walls: [0], layout: 'herringbone'}]});
+    const {start, x: segments} = getSettingOutMarks(region);
+    const periodMm = 600 * Math.SQRT2;
+    expect(getLengths(segments)).toEqual([
+      expect.closeTo(start.x % periodMm),
+      expect.closeTo(2 * periodMm),
+      expect.closeTo((2400 - start.x) % periodMm),
+    ]);
   });
 
   test('a shift moves the edge cuts', () => {

@@ -1,7 +1,8 @@
-import {isPointInPolygons} from './pieces';
-import {getRayDistanceToSegment} from 'domain/geometry/segment';
+import {clampValue} from 'domain/geometry/vector';
+import {measureEdgePiece} from './axisOrigin';
+import {getRings} from './clipping';
 import {toFacePoint} from './lattice';
-import {getGridAxes, getRowIndex, measureEdgePiece} from './settingOut';
+import {getGridAxes, getRowIndex} from './settingOut';
 
 const EPSILON_MM = 0.05;
 
@@ -40,27 +41,26 @@ function getRowSegments(axis, originMm, [minMm, maxMm]) {
   ].filter(Boolean);
 }
 
-/** Returns the [min, max] that the region's contours reach along one axis, on the line through point. */
-function getExtentThrough(region, point, axisName) {
-  const direction = {x: 0, y: 0, [axisName]: 1};
-  const origin = {
-    ...point,
-    [axisName]: Math.min(region.bounds.minX, region.bounds.minY) - 1,
-  };
-  const positions = region.polygons
-    .flatMap(({contour}) =>
-      contour.map((start, index) =>
-        getRayDistanceToSegment(
-          origin,
-          direction,
-          start,
-          contour[(index + 1) % contour.length],
-        ),
-      ),
+/** Returns the tiled [min, max] spans along one axis, on the line through point. */
+function getSpansThrough(region, point, axisName) {
+  const crossName = axisName === 'x' ? 'y' : 'x';
+  const crossMm = point[crossName];
+  const positions = getRings(region.polygons)
+    .flatMap(ring =>
+      ring.flatMap((start, index) => {
+        const end = ring[(index + 1) % ring.length];
+        if (start[crossName] > crossMm === end[crossName] > crossMm) {
+          return [];
+        }
+        const fraction =
+          (crossMm - start[crossName]) / (end[crossName] - start[crossName]);
+        return [start[axisName] + fraction * (end[axisName] - start[axisName])];
+      }),
     )
-    .filter(distance => distance !== null)
-    .map(distance => origin[axisName] + distance);
-  return [Math.min(...positions), Math.max(...positions)];
+    .sort((a, b) => a - b);
+  return Array.from({length: positions.length / 2}, (_, index) =>
+    positions.slice(2 * index, 2 * index + 2),
+  );
 }
 
 function findGridStart({pattern}, axes, target, roundY) {
@@ -92,67 +92,109 @@ function findGridStart({pattern}, axes, target, roundY) {
   };
 }
 
+/** Returns the distances {x, y} at which a herringbone repeats on its face. */
+function getHerringbonePeriods({lengthMm, widthMm, jointMm, angleDeg}) {
+  const alongMm = (widthMm + jointMm) * Math.SQRT2;
+  const acrossMm = (lengthMm + jointMm) * Math.SQRT2;
+  return angleDeg > 0 ? {x: acrossMm, y: alongMm} : {x: alongMm, y: acrossMm};
+}
+
 /** Returns the nearest corner at which a herringbone tile points up the face, or along it when turned. */
 function findHerringboneStart({pattern}, target, roundY) {
-  const {lengthMm, widthMm, jointMm, angleDeg} = pattern;
+  const {lengthMm, widthMm, jointMm} = pattern;
   const corner = toFacePoint(pattern, {
     x: lengthMm + jointMm * 1.5,
     y: widthMm - lengthMm + jointMm / 2,
   });
-  const alongMm = (widthMm + jointMm) * Math.SQRT2;
-  const acrossMm = (lengthMm + jointMm) * Math.SQRT2;
-  const [periodX, periodY] =
-    angleDeg > 0 ? [acrossMm, alongMm] : [alongMm, acrossMm];
+  const periods = getHerringbonePeriods(pattern);
   return {
-    x: corner.x + Math.round((target.x - corner.x) / periodX) * periodX,
-    y: corner.y + roundY((target.y - corner.y) / periodY) * periodY,
+    x: corner.x + Math.round((target.x - corner.x) / periods.x) * periods.x,
+    y: corner.y + roundY((target.y - corner.y) / periods.y) * periods.y,
   };
 }
 
-/** A floor's size varies along an out-of-square wall, so it is measured through point. */
-function getExtents(region, point, isFloor) {
-  const {minX, minY, maxX, maxY} = region.bounds;
-  return isFloor && isPointInPolygons(point, region.polygons)
-    ? {
-        x: getExtentThrough(region, point, 'x'),
-        y: getExtentThrough(region, point, 'y'),
-      }
-    : {x: [minX, maxX], y: [minY, maxY]};
+/** A herringbone's segments run between its points, so they count repeats of `periodMm` rather than tiles. */
+function getHerringboneMarks(region, target, roundY) {
+  const start = findHerringboneStart(region, target, roundY);
+  const periods = getHerringbonePeriods(region.pattern);
+  const getSegments = axisName => {
+    const periodMm = periods[axisName];
+    return getSpansThrough(region, start, axisName)
+      .flatMap(span =>
+        getRowSegments({sizeMm: periodMm, jointMm: 0}, start[axisName], span),
+      )
+      .map(segment => ({...segment, periodMm}));
+  };
+  return {start, x: getSegments('x'), y: getSegments('y')};
+}
+
+function getGridMarks(region, target, roundY) {
+  const axes = getGridAxes(region.pattern);
+  const {start, origin} = findGridStart(region, axes, target, roundY);
+  const {bounds} = region;
+  // An area smaller than a tile may not reach the first tile's centre.
+  const centre = {
+    x: clampValue(
+      start.x + axes.x.sizeMm / 2,
+      bounds.minX,
+      bounds.maxX - EPSILON_MM,
+    ),
+    y: clampValue(
+      start.y + axes.y.sizeMm / 2,
+      bounds.minY,
+      bounds.maxY - EPSILON_MM,
+    ),
+  };
+  const getSegments = axisName =>
+    getSpansThrough(region, centre, axisName).flatMap(span =>
+      getRowSegments(axes[axisName], origin[axisName], span),
+    );
+  return {start, x: getSegments('x'), y: getSegments('y')};
+}
+
+/** Returns the middle of the region's longest bottom edge, which a door may have divided. */
+function findWallTarget(region) {
+  const {minY} = region.bounds;
+  const [[minX, maxX]] = getSpansThrough(
+    region,
+    {y: minY + EPSILON_MM},
+    'x',
+  ).sort((a, b) => b[1] - b[0] - (a[1] - a[0]));
+  return {x: (minX + maxX) / 2, y: minY};
+}
+
+/** Returns the coordinate of the floor's edge before point, which varies along an out-of-square wall. */
+function findFloorDatum(region, point, axisName) {
+  const [firstSpan] = getSpansThrough(region, point, axisName);
+  return (
+    firstSpan?.[0] ??
+    (axisName === 'x' ? region.bounds.minX : region.bounds.minY)
+  );
 }
 
 /**
  * Returns what a tiler marks out: `start`, a corner of the first tile; `datum`,
- * the x and y that it is measured from; and for a grid, the `x` and `y` segments
- * of the row and column through that tile. A wall starts on its lowest whole
- * course; a floor starts near `floorPoint`.
+ * the x and y that it is measured from; and the `x` and `y` segments of the row
+ * and column through that tile. A wall starts on its lowest whole course; a
+ * floor starts near `floorPoint`.
  */
 export function getSettingOutMarks(region, floorPoint = null) {
-  const {pattern, bounds} = region;
-  const isFloor = floorPoint !== null;
-  const target = floorPoint ?? {
-    x: (bounds.minX + bounds.maxX) / 2,
-    y: bounds.minY,
-  };
-  const roundY = isFloor ? Math.round : Math.ceil;
-  const getDatum = point => {
-    const {x, y} = getExtents(region, point, isFloor);
-    return isFloor ? {x: x[0], y: y[0]} : {x: 0, y: 0};
-  };
-  if (pattern.layout === 'herringbone') {
-    const start = findHerringboneStart(region, target, roundY);
-    return {start, datum: getDatum(start), x: [], y: []};
+  const getMarks =
+    region.pattern.layout === 'herringbone'
+      ? getHerringboneMarks
+      : getGridMarks;
+  if (floorPoint === null) {
+    return {
+      ...getMarks(region, findWallTarget(region), Math.ceil),
+      datum: {x: 0, y: 0},
+    };
   }
-  const axes = getGridAxes(pattern);
-  const {start, origin} = findGridStart(region, axes, target, roundY);
-  const extents = getExtents(
-    region,
-    {x: start.x + axes.x.sizeMm / 2, y: start.y + axes.y.sizeMm / 2},
-    isFloor,
-  );
+  const marks = getMarks(region, floorPoint, Math.round);
   return {
-    start,
-    datum: getDatum(start),
-    x: getRowSegments(axes.x, origin.x, extents.x),
-    y: getRowSegments(axes.y, origin.y, extents.y),
+    ...marks,
+    datum: {
+      x: findFloorDatum(region, marks.start, 'x'),
+      y: findFloorDatum(region, marks.start, 'y'),
+    },
   };
 }

@@ -6,8 +6,8 @@ const NEAR_WALL_MM = 150;
 const WET_CATEGORIES = ['bath', 'showerTray', 'enclosure'];
 
 /** Returns {item, bounds} in wall coordinates for each item with a side against the wall. */
-export function findItemsAgainstWall(design, wall) {
-  return design.items.flatMap(item => {
+export function findItemsAgainstWall({items}, wall) {
+  return items.flatMap(item => {
     const offsets = item.footprint
       .map(corner => getWallCoordinates(wall, corner))
       .filter(({insetMm}) => Math.abs(insetMm) <= NEAR_WALL_MM)

@@ -3,14 +3,17 @@
  * pattern, bounds}. A face's zones run from lowest to highest.
  */
 import {doBoundsOverlap, getBounds} from 'domain/geometry/polygon';
-import {getWallPoint} from 'domain/room/outline';
+import {getOpeningBounds, getWallOpenings} from 'domain/room/openings';
+import {findWall, getWallPoint} from 'domain/room/outline';
 import {createBoundsPolygon, subtractPolygons} from './clipping';
 import {
   findPatternOrigin,
   getBoundsEdges,
   getColumnKey,
   getCourseKey,
+  getInnerEdges,
   getPatternShape,
+  mergeEdges,
 } from './settingOut';
 import {
   FLOOR,
@@ -19,6 +22,7 @@ import {
   getWallBounds,
   isEmptyBounds,
 } from './tileAreas';
+import {findItemsAgainstWall} from './wallItems';
 
 /** The cosine within which a wall counts as parallel to a row of floor tiles. */
 const PARALLEL_COSINE = 0.99;
@@ -75,12 +79,18 @@ function getFloorEdges(outline) {
 }
 
 export function getFloorZones(design) {
+  const {outline, items} = design;
+  const edges = mergeEdges([
+    getFloorEdges(outline),
+    ...items
+      .filter(item => item.category === 'obstacle' && item.bottomMm === 0)
+      .map(item =>
+        getInnerEdges(outline.bounds, getBounds(item.footprint), false),
+      ),
+  ]);
   return getSurfaceAreas(design, FLOOR).map(area => {
-    const entry = resolveArea(design, area, design.outline.bounds);
-    return createZone(
-      entry,
-      findPatternOrigin(entry.shape, getFloorEdges(design.outline)),
-    );
+    const entry = resolveArea(design, area, outline.bounds);
+    return createZone(entry, findPatternOrigin(entry.shape, edges));
   });
 }
 
@@ -105,8 +115,21 @@ function getVisibleEdges({area, bounds}, laterEntries) {
     polygons.length === 0
       ? [bounds]
       : polygons.map(polygon => getBounds(polygon.contour));
-  const edges = parts.map(getBoundsEdges);
-  return {x: edges.flatMap(({x}) => x), y: edges.flatMap(({y}) => y)};
+  return mergeEdges(parts.map(getBoundsEdges));
+}
+
+/** Returns the edge sets of the openings and obstacles within a wall area. */
+function listInnerEdges(design, {area, bounds}) {
+  const wall = findWall(design.outline, area.surface);
+  const obstacles = design.items.filter(item => item.category === 'obstacle');
+  return [
+    ...getWallOpenings(design.openings, wall.id).map(opening =>
+      getInnerEdges(bounds, getOpeningBounds(opening), false),
+    ),
+    ...findItemsAgainstWall({items: obstacles}, wall).map(obstacle =>
+      getInnerEdges(bounds, obstacle.bounds, true),
+    ),
+  ];
 }
 
 /** Returns a Map from wall id to zones. Walls are set out together, so that courses line up. */
@@ -124,7 +147,10 @@ export function getZonesByWallId(design) {
     .filter(entry => !isEmptyBounds(entry.bounds))
     .map((entry, index, entries) => ({
       ...entry,
-      edges: getVisibleEdges(entry, entries.slice(index + 1)),
+      edges: mergeEdges([
+        getVisibleEdges(entry, entries.slice(index + 1)),
+        ...listInnerEdges(design, entry),
+      ]),
       courseKey: getCourseKey(entry.shape),
       columnKey: entry.area.surface + getColumnKey(entry.shape),
     }));

@@ -11,10 +11,13 @@ const ROW_SPACING_PX = 27;
 /** A start nearer than this to the floor has its dimensions moved aside, clear of its marker. */
 const START_CLEARANCE_PX = 44;
 
-function getSegmentLabel({fromMm, toMm, tileCount}) {
-  return tileCount > 0
-    ? strings.tiling.formatTiles(tileCount)
-    : Math.round(toMm - fromMm);
+function getSegmentLabel({fromMm, toMm, tileCount, periodMm}) {
+  if (tileCount === 0) {
+    return Math.round(toMm - fromMm);
+  }
+  return periodMm
+    ? strings.tiling.formatRepeats(tileCount, periodMm)
+    : strings.tiling.formatTiles(tileCount);
 }
 
 /** Returns a function from two sheet points and a px shift to a dimension's ends. */

@@ -14,6 +14,8 @@ export default {
   formatSurface: wall => (wall ? `Wall ${wall.label}` : 'Floor'),
   formatTileSize: ({tileWidthMm, tileHeightMm}) =>
     `${tileWidthMm} × ${tileHeightMm}`,
+  formatRepeats: (count, periodMm) =>
+    `${count} × ${Number(periodMm.toFixed(1))}`,
   formatUnitPrice: (price, unit) => `${price} ${PRICE_UNITS[unit]}`,
 
   drawingLabel: surfaceName => `Tiling plan, ${surfaceName}`,
