@@ -29,7 +29,7 @@ function Description({line, details}) {
     <>
       <LinePicture productId={line.productId} />
       <View style={styles.description}>
-        <Text variant="label" weight="medium" numberOfLines={3}>
+        <Text variant="label" weight="medium">
           {line.description}
         </Text>
         {details.filter(Boolean).map(detail => (

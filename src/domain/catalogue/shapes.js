@@ -20,6 +20,8 @@ export const CATEGORIES = [
 
 export const SHAPES = [...FIXTURE_SHAPES, ...TILE_SHAPES];
 
+export const QUADRANT_SHAPE_IDS = ['trayQuadrant', 'enclosureQuadrant'];
+
 /** The shape of a placement without a product, such as boxed-in pipes. */
 export const OBSTACLE_SHAPE = {
   id: 'obstacle',

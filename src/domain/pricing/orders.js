@@ -4,19 +4,21 @@ import {getSalesUnit} from './salesUnit';
 
 function buildOrderLines(product, variants, labels) {
   const {unit, unitPrice, costPrice} = getSalesUnit(product);
-  return mergeVariants(variants).map(({finish, specialSize, quantity}) => ({
-    productId: product.id,
-    code: product.code,
-    description: labels.formatName(product),
-    finish: finish && labels.formatFinish(finish),
-    specialSize: specialSize && labels.formatSize(specialSize),
-    quantity,
-    unit,
-    unitPrice,
-    lineTotal: multiplyPrice(unitPrice, quantity),
-    costPrice,
-    costTotal: multiplyPrice(costPrice, quantity),
-  }));
+  return mergeVariants(variants).map(
+    ({finish, specialSize, hand, quantity}) => ({
+      productId: product.id,
+      code: product.code,
+      description: labels.formatOrderName(product, hand),
+      finish: finish && labels.formatFinish(finish),
+      specialSize: specialSize && labels.formatSize(specialSize),
+      quantity,
+      unit,
+      unitPrice,
+      lineTotal: multiplyPrice(unitPrice, quantity),
+      costPrice,
+      costTotal: multiplyPrice(costPrice, quantity),
+    }),
+  );
 }
 
 function addSubtotals({supplier, lines}) {
@@ -38,8 +40,8 @@ function compareOrders(first, second) {
 }
 
 /**
- * Groups products into one order per supplier, with one line per finish and
- * special size. Products without a supplier form the last order.
+ * Groups products into one order per supplier, with one line per finish, special
+ * size and hand. Products without a supplier form the last order.
  *
  * @param {{product: object, variants: import('./partLines').Variant[]}[]} entries
  * @param {import('./quoteDocument').QuoteLabels} labels

@@ -1,4 +1,5 @@
-import {CATEGORIES} from '../catalogue/shapes';
+import {CATEGORIES, QUADRANT_SHAPE_IDS} from '../catalogue/shapes';
+import {isSpecialSize} from '../placement/items';
 import {calculateTileUsage} from '../tiling/usage';
 import {multiplyPrice, sumDecimals} from './money';
 import {getSalesUnit, roundUpAreaM2} from './salesUnit';
@@ -7,6 +8,7 @@ import {getSalesUnit, roundUpAreaM2} from './salesUnit';
  * @typedef {object} Variant The part of a line that is ordered alike.
  * @property {string | null} finish Null when the product is ordered as listed.
  * @property {{widthMm, depthMm, heightMm} | null} specialSize
+ * @property {'left' | 'right' | null} hand Null when the item fits either way round.
  * @property {number} quantity
  *
  * @typedef {object} PartLine
@@ -19,12 +21,29 @@ import {getSalesUnit, roundUpAreaM2} from './salesUnit';
  * @property {Variant[]} variants
  */
 
-function getSpecialSize({product, widthMm, depthMm, heightMm}) {
-  const isStandardSize =
-    widthMm === product.widthMm &&
-    depthMm === product.depthMm &&
-    heightMm === product.heightMm;
-  return isStandardSize ? null : {widthMm, depthMm, heightMm};
+/** Returns the variant of a product that is ordered as its supplier lists it. */
+export function createStandardVariant(quantity) {
+  return {finish: null, specialSize: null, hand: null, quantity};
+}
+
+function getSpecialSize(item) {
+  const {widthMm, depthMm, heightMm} = item;
+  return isSpecialSize(item) ? {widthMm, depthMm, heightMm} : null;
+}
+
+/**
+ * Facing its long wall, returns the side of a shower bath's shower end or of an
+ * offset quadrant's square corner.
+ */
+function getHand({shape, widthMm, depthMm, isMirrored}) {
+  if (shape.id === 'bathShower') {
+    return isMirrored ? 'right' : 'left';
+  }
+  if (QUADRANT_SHAPE_IDS.includes(shape.id) && widthMm !== depthMm) {
+    const isLongWallAtBack = widthMm > depthMm;
+    return isMirrored === isLongWallAtBack ? 'right' : 'left';
+  }
+  return null;
 }
 
 /** An item priced per m², such as a glass panel, is measured on its largest face. */
@@ -46,11 +65,15 @@ function getTileQuantity(product, usage) {
   return quantityByUnit[getSalesUnit(product).unit];
 }
 
-/** Sums the quantities of variants that have the same finish and size. */
+/** Sums the quantities of variants that have the same finish, size and hand. */
 export function mergeVariants(variants) {
   const variantsByKey = new Map();
   for (const variant of variants) {
-    const key = JSON.stringify([variant.finish, variant.specialSize]);
+    const key = JSON.stringify([
+      variant.finish,
+      variant.specialSize,
+      variant.hand,
+    ]);
     const quantity = sumDecimals([
       variantsByKey.get(key)?.quantity,
       variant.quantity,
@@ -100,6 +123,7 @@ export function buildPartLines(design) {
     addVariant(item.product, {
       finish: item.placement.finish,
       specialSize: getSpecialSize(item),
+      hand: getHand(item),
       quantity: getItemQuantity(item),
     });
   }
@@ -107,7 +131,7 @@ export function buildPartLines(design) {
     const {product} = usage;
     const quantity = getTileQuantity(product, usage);
     if (quantity > 0) {
-      addVariant(product, {finish: null, specialSize: null, quantity});
+      addVariant(product, createStandardVariant(quantity));
     }
   }
   return [...variantsByProduct]

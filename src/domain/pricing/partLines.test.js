@@ -43,6 +43,22 @@ test('different finishes and sizes are variants of one line', () => {
   ]);
 });
 
+test.each([
+  ['bathShower', {isMirrored: false}, 'left'],
+  ['bathShower', {isMirrored: true}, 'right'],
+  ['bathSingleEnded', {isMirrored: true}, null],
+  ['trayQuadrant', {isMirrored: true}, null],
+  ['trayQuadrant', {widthMm: 1200, isMirrored: false}, 'left'],
+  ['trayQuadrant', {widthMm: 1200, isMirrored: true}, 'right'],
+  ['trayQuadrant', {depthMm: 1200, isMirrored: false}, 'right'],
+  ['trayQuadrant', {depthMm: 1200, isMirrored: true}, 'left'],
+])('%s with %j has the hand %s', (shapeId, fields, expectedHand) => {
+  const design = buildPricedDesign({
+    items: [{shapeId, wall: 0, offsetMm: 0, ...fields}],
+  });
+  expect(buildPartLines(design)[0].variants[0].hand).toBe(expectedHand);
+});
+
 test('a product without a price has no line total', () => {
   const design = buildPricedDesign(buildTwoBasinSpec(), {
     basinPedestal: {unitPrice: null},

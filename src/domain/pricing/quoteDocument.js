@@ -1,5 +1,6 @@
 import {multiplyPrice, sumDecimals} from './money';
 import {buildOrders} from './orders';
+import {createStandardVariant} from './partLines';
 import {getSalesUnit} from './salesUnit';
 import {calculateQuoteTotals} from './totals';
 
@@ -9,6 +10,7 @@ const MAX_DESCRIPTION_LENGTH = 400;
 /**
  * @typedef {object} QuoteLabels Localised text that a snapshot stores.
  * @property {(product: object) => string} formatName
+ * @property {(product: object, hand: string | null) => string} formatOrderName
  * @property {(finishId: string) => string} formatFinish
  * @property {(size: {widthMm, depthMm, heightMm}) => string} formatSize
  * @property {(name: string, variants: object[]) => string} describePart
@@ -73,7 +75,7 @@ export function buildQuoteDocument(
     .filter(({productId}) => productsById[productId])
     .map(({productId, quantity}) => ({
       product: productsById[productId],
-      variants: [{finish: null, specialSize: null, quantity}],
+      variants: [createStandardVariant(quantity)],
     }));
   const subtotal = sumDecimals(lines.map(line => line.lineTotal));
 

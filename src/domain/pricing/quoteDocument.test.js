@@ -91,6 +91,21 @@ describe('orders', () => {
     ]);
   });
 
+  test('left- and right-handed baths are ordered on separate lines', () => {
+    const design = buildPricedDesign({
+      items: [
+        {shapeId: 'bathShower', wall: 0, offsetMm: 0},
+        {shapeId: 'bathShower', wall: 2, offsetMm: 0, isMirrored: true},
+      ],
+    });
+    expect(
+      buildDocument(design).orders[0].lines.map(line => line.description),
+    ).toEqual([
+      'Shower bath, left-hand (shower end on the left, facing the long wall)',
+      'Shower bath, right-hand (shower end on the right, facing the long wall)',
+    ]);
+  });
+
   test('a catalogue line is ordered, and free text is not', () => {
     const design = buildPricedDesign({});
     const {orders} = buildDocument(design, [

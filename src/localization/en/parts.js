@@ -16,8 +16,9 @@ const formatSize = ({widthMm, depthMm, heightMm}) =>
 const formatUnit = (quantity, unit) =>
   quantity === 1 ? unit : (UNIT_PLURALS[unit] ?? unit);
 
-function describeVariant({finish, specialSize}) {
+function describeVariant({finish, specialSize, hand}) {
   return [
+    hand && `${hand}-hand`,
     finish && formatFinish(finish).toLowerCase(),
     specialSize && `special size ${formatSize(specialSize)}`,
   ]
@@ -29,6 +30,15 @@ function describeVariant({finish, specialSize}) {
 function formatName({name, category, widthMm, heightMm}) {
   const needsSize = category === 'tile' && !/\d\s*[x×]\s*\d/i.test(name);
   return needsSize ? `${name} ${widthMm} × ${heightMm}` : name;
+}
+
+/** Suppliers name hands differently, so an order spells out what is meant. */
+function formatOrderName(product, hand) {
+  if (hand === null) {
+    return formatName(product);
+  }
+  const feature = product.category === 'bath' ? 'shower end' : 'corner';
+  return `${product.name}, ${hand}-hand (${feature} on the ${hand}, facing the long wall)`;
 }
 
 function describePart(name, variants) {
@@ -43,6 +53,7 @@ function describePart(name, variants) {
 
 export default {
   formatName,
+  formatOrderName,
   formatFinish,
   formatSize,
   formatUnit,
