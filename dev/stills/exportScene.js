@@ -21,10 +21,10 @@ import {
 } from './bakeMaterial';
 import {buildScene} from './traceDesign';
 
-function createMaterial({name, kind, colour, roughness, metalness}, maps) {
+function createMaterial({kind, colour, roughness, metalness}, maps) {
   return new MeshStandardMaterial({
     ...maps,
-    name,
+    name: kind,
     color: maps.map ? 0xffffff : new Color(...colour),
     roughness: maps.roughnessMap ? 1 : roughness,
     metalness,

@@ -1,5 +1,4 @@
 import {View} from 'react-native';
-import Images from 'lucide-react-native/icons/images';
 import {Button} from 'common/Button/Button';
 import strings from 'localization/en';
 import {styles} from './styles';
@@ -16,7 +15,6 @@ export function CaptureActions({
   const saveNow = {label: strings.capture.saveNow, onPress: onSave};
   const openGallery = {
     label: strings.capture.openGallery,
-    icon: Images,
     onPress: onOpenGallery,
   };
   const [closeLabel, primaryProps] = {

@@ -45,7 +45,7 @@ function CaptureAttempt({onClose, onRetry, ...captureProps}) {
         aria-label={strings.capture.title}
         style={[styles.overlay, pictures.length > 0 && styles.opaque, padding]}>
         <View style={styles.stage}>
-          {phase === 'preparing' && (
+          {phase === 'preparing' && pictures.length === 0 && (
             <ActivityIndicator size="large" color={colors.onPrimary} />
           )}
           {/* The previous picture stays beneath the newest while that one loads. */}

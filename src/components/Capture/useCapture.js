@@ -44,7 +44,7 @@ export function useCapture({projectId, sceneDescription, camera, liveViewRef}) {
         snapshotUris.push(picture.uri);
         if (!signal.aborted) {
           showPicture({...picture, method});
-          setPhase('refining');
+          setPhase(picture.isDraft ? 'preparing' : 'refining');
         }
       },
     });

@@ -8,11 +8,11 @@ export default {
   phases: {
     preparing: {
       title: 'Setting up the lights…',
-      message: 'The first picture takes a few seconds.',
+      message: 'A rough picture comes first, in a few seconds.',
     },
     refining: {
       title: 'Adding light and detail…',
-      message: 'It gets sharper as you watch. Keep the app open.',
+      message: 'It gets sharper while the app stays open.',
     },
     saving: {
       title: 'Saving…',

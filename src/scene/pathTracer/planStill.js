@@ -7,6 +7,7 @@ const WIDTH_STEP_PX = 8;
 /** The image grows only while this many samples still fit the time. */
 const PREFERRED_SAMPLE_COUNT = 64;
 const DRAFT_SAMPLE_COUNT = 4;
+const FIRST_LIGHTING_COUNT = 16;
 
 /**
  * A sample is one path for each pixel. Half of the paths gather light, at a
@@ -47,11 +48,12 @@ export function planStill(limits, pathCount) {
 }
 
 /**
- * The lighting samples that must exist before a shading sample. The first
- * shading samples use fewer, so that the full-size picture appears early.
+ * The lighting samples that must exist before a shading sample. They double
+ * every two shading samples, so that the full-size picture appears early.
  */
 export function getRequiredLightingCount(plan, shadingIndex) {
-  const isEarly = shadingIndex < Math.min(4, plan.shadingSampleCount / 4 - 1);
-  const share = isEarly ? 0.25 * 2 ** Math.floor(shadingIndex / 2) : 1;
-  return Math.ceil(plan.lightingSampleCount * share);
+  return Math.min(
+    plan.lightingSampleCount,
+    FIRST_LIGHTING_COUNT * 2 ** Math.floor(shadingIndex / 2),
+  );
 }

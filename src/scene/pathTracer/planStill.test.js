@@ -45,19 +45,9 @@ test('the image grows once 64 samples fit', () => {
   });
 });
 
-test('lighting reaches its full count by the fifth shading sample', () => {
-  const plan = {lightingSampleCount: 128, shadingSampleCount: 32};
-  const counts = [0, 1, 2, 3, 4].map(index =>
-    getRequiredLightingCount(plan, index),
+test('lighting doubles every two shading samples until it is complete', () => {
+  const counts = [0, 1, 2, 3, 4, 5, 6].map(index =>
+    getRequiredLightingCount({lightingSampleCount: 48}, index),
   );
-  expect(counts).toEqual([32, 32, 64, 64, 128]);
-});
-
-test('a still with few samples is shaded only under its full lighting', () => {
-  expect(
-    getRequiredLightingCount(
-      {lightingSampleCount: 16, shadingSampleCount: 4},
-      0,
-    ),
-  ).toBe(16);
+  expect(counts).toEqual([16, 16, 32, 32, 48, 48, 48]);
 });

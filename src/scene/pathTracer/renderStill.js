@@ -35,7 +35,7 @@ async function renderDraft({tracer, description, limits, publishPicture}) {
   while (frame.sampleCounts.shading < frame.plan.shadingSampleCount) {
     await frame.addShadingSample();
   }
-  await publishPicture(frame);
+  await publishPicture(frame, {isDraft: true});
 
   // Timed separately, now that the shaders are compiled and the tiles are sized.
   const startMs = scheduler.getBusyMs();
@@ -99,7 +99,7 @@ async function renderFinal(
 /**
  * Path-traces a scene description to a JPEG, within `graphics.stillLimits`.
  *
- * `onPicture({uri, widthPx, heightPx, sampleCount})` receives each refinement,
+ * `onPicture({uri, widthPx, heightPx, isDraft})` receives each refinement,
  * the last included, and owns its file. `onProgress` receives 0 to 1.
  * Resolves with the last picture and its `exposure`. Rejects with
  * RenderStoppedError after `signal` aborts, and with another error if the
@@ -137,7 +137,7 @@ export async function renderStill({
       waitForTurn,
     });
 
-    async function publishPicture(frame) {
+    async function publishPicture(frame, {isDraft = false} = {}) {
       const output = await frame.resolveImage();
       tracer.gpu.bindTarget(output);
       const uri = await graphics.saveSnapshot(gl, output);
@@ -147,7 +147,7 @@ export async function renderStill({
         uri,
         widthPx: output.width,
         heightPx: output.height,
-        sampleCount: frame.sampleCounts.shading * 2,
+        isDraft,
       };
       onPicture?.(picture);
       await waitForTurn();

@@ -25,7 +25,10 @@ const float FILTER_RADIUS = 1.0;
 const float MATT_ROUGHNESS = 0.58;
 const float NEGLIGIBLE_HIGHLIGHT = 0.004;
 // Brighter samples would leave the edges of lamps and highlights jagged.
-const float MAX_SAMPLE_VALUE = 6.0;
+const float MAX_SAMPLE_VALUE = 4.0;
+const float MAX_DIFFUSE_VALUE = 1.8;
+// A steep bump is a rounded edge within the pixel, which spreads its highlight.
+const float BUMP_ROUGHENING = 0.8;
 
 vec3 interpolateIllumination(vec2 pixel, Point point, vec3 bumpNormal, float texelSize) {
   vec2 centre = pixel / ${LIGHTING_SCALE}.0 - 0.5;
@@ -88,11 +91,12 @@ void main() {
   Surface surface = evaluateSurface(path.materialId, getUv(path.triangle), point.normal, footprint);
   vec3 throughput = path.hasSurface ? path.throughput : vec3(0.0);
 
+  vec3 bump = surface.normal - point.normal;
   Lobe lobe = Lobe(
     faceViewer(surface.normal, view),
     view,
     mix(vec3(DIELECTRIC_F0), surface.albedo, surface.metalness),
-    max(surface.roughness * surface.roughness, 0.001)
+    clamp(surface.roughness * surface.roughness + BUMP_ROUGHENING * dot(bump, bump), 0.001, 1.0)
   );
   bool isEmissive = surface.kind == KIND_EMISSIVE;
   bool isGlossy = !isEmissive && (surface.roughness < MATT_ROUGHNESS || surface.metalness > 0.5);
@@ -123,7 +127,7 @@ void main() {
   }
 
   float surfaceKey = dot(lobe.normal, vec3(0.9, 1.7, 0.5)) + float(path.materialId & 3);
-  diffuse = vec4(limitColour(throughput * colour, MAX_SAMPLE_VALUE), isGlossy ? surface.roughness : 0.0);
+  diffuse = vec4(limitColour(throughput * colour, isEmissive ? MAX_SAMPLE_VALUE : MAX_DIFFUSE_VALUE), isGlossy ? surface.roughness : 0.0);
   specular = vec4(limitColour(reflection * exposure, MAX_SAMPLE_VALUE), surfaceKey);
   if (!isFiniteValue(dot(diffuse + specular, vec4(1.0)))) {
     discard;
