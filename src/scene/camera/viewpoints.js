@@ -24,7 +24,7 @@ import {
 } from './poses';
 import {findStandingPoints, getEntrancePose} from './walking';
 
-export const ROOM_VIEWPOINT = 'room';
+const ROOM_VIEWPOINT = 'room';
 
 /** `focusMm` is the height at the picture's centre. */
 const SUBJECTS = {

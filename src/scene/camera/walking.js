@@ -10,7 +10,7 @@ import {
 import {getOpeningSegment} from 'domain/room/openings';
 import {WALK} from './poses';
 
-export const EYE_HEIGHT_MM = 1600;
+const EYE_HEIGHT_MM = 1600;
 
 /** The closest that the eye comes to a wall or an item. */
 export const WALKER_RADIUS_MM = 120;

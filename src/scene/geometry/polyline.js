@@ -8,7 +8,7 @@ export function getDistance(a, b) {
 }
 
 /** Returns the number of segments that makes a fillet of `radius` look round. */
-export function getFilletSegmentCount(radius) {
+function getFilletSegmentCount(radius) {
   if (radius <= 2) {
     return 1;
   }

@@ -23,9 +23,8 @@ const TONE_MAPPING_OFFSET = 0.035;
 
 /** Returns the bit of `wallId` in a mask of hidden walls; 0 for a mesh that is never hidden. */
 export function getCutawayBit(wallId, {walls}) {
-  return wallId === CEILING
-    ? 1
-    : (2 ** (walls.findIndex(wall => wall.id === wallId) + 1)) & ~1;
+  const index = [CEILING, ...walls.map(wall => wall.id)].indexOf(wallId);
+  return index < 0 ? 0 : 1 << index;
 }
 
 /** Returns the mask of what a camera at `position` must not draw. Nothing is hidden from inside the room. */

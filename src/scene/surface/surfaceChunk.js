@@ -20,8 +20,9 @@ const int KIND_EMISSIVE = 3;
 const float SURFACE_NOISE_SIZE = 64.0;
 // Hides the noise's square lattice.
 const mat2 NOISE_ROTATION = mat2(0.83, 0.56, -0.56, 0.83);
-const float TILE_EDGE_WIDTH = 0.0028;
+const float TILE_EDGE_WIDTH = 0.0034;
 const float TILE_EDGE_SLOPE = 0.5;
+const float EDGE_WOBBLE_PER_TILT = 0.008;
 const float MIN_VISIBLE_JOINT = 0.0007;
 const float GROUT_OCCLUSION = 0.74;
 const float GROUT_ROUGHNESS = 0.9;
@@ -122,6 +123,9 @@ Surface evaluateSurface(int materialId, vec2 uv, vec3 normal, vec2 footprint) {
     random = texelFetch(surfaceNoise, ivec2(id.xy + id.z * 29.0) & 63, 0) - 0.5;
 
     vec2 borderDistance = 0.5 * pitch - abs(local);
+    // A handmade tile, which also has a large tilt, is slightly uneven along its edges.
+    vec2 wobble = sin(local.yx * 47.0 + sign(local) * random.yx * 40.0) + 2.0 * sign(local) * random.wz;
+    borderDistance -= (wobble + 1.0) * vColumn.w * EDGE_WOBBLE_PER_TILT;
     float halfJoint = 0.5 * max(tile.z, MIN_VISIBLE_JOINT);
     float edgeEnd = halfJoint + TILE_EDGE_WIDTH;
     vec2 joints = getBandCoverage(borderDistance, footprint, -halfJoint, halfJoint);
