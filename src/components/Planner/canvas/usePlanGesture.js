@@ -62,9 +62,8 @@ export function usePlanGesture({
       })
       .onStart(event => {
         'worklet';
-        const touchedItems = isReadOnly
-          ? []
-          : findTouchedItems(lastPoint.get());
+        const canDrag = !isReadOnly && lastFocus.get() === null;
+        const touchedItems = canDrag ? findTouchedItems(lastPoint.get()) : [];
         const item = findItem(touchedItems, selectedId) ?? touchedItems[0];
         if (item) {
           beginItemDrag(
@@ -78,10 +77,7 @@ export function usePlanGesture({
         'worklet';
         if (session.get() !== null) {
           updateDrag({x, y}, true);
-          return;
-        }
-        // On iOS a pan continues under a pinch, which already moves the plan.
-        if (lastFocus.get() === null) {
+        } else if (lastFocus.get() === null) {
           liveViewport.set(
             panViewport(
               liveViewport.get(),
@@ -105,6 +101,8 @@ export function usePlanGesture({
       .withTestId('plan-pinch')
       .onStart(({focalX, focalY}) => {
         'worklet';
+        // On iOS the pan stays active during a pinch, and would move the item under the first finger.
+        endDrag(false);
         lastFocus.set({x: focalX, y: focalY});
       })
       .onChange(({focalX, focalY, scaleChange, numberOfPointers}) => {

@@ -1,6 +1,11 @@
-import {screen} from '@testing-library/react-native';
+import {act, screen} from '@testing-library/react-native';
 import {getByGestureTestId} from 'react-native-gesture-handler/jest-utils';
-import {measure} from 'react-native-reanimated';
+import {
+  measure,
+  useAnimatedProps,
+  useAnimatedReaction,
+  useAnimatedStyle,
+} from 'react-native-reanimated';
 import {scheduleOnRN} from 'react-native-worklets';
 import {PlanLayers} from 'drawings/plan/PlanLayers';
 import {findPlainCalls} from '../../../../dev/testing/findPlainCalls';
@@ -11,14 +16,20 @@ import {
   sendPanEvent,
   settleAnimations,
 } from '../../../../dev/testing/renderPlanner';
-import {
-  getGhostStyle,
-  getLineLabelStyle,
-  getLineStyle,
-  getPointStyle,
-} from './dragStyles';
 
 jest.useFakeTimers({advanceTimers: true});
+
+// The hooks are wrapped in spies, to collect the callbacks that run on the UI thread.
+jest.mock('react-native-reanimated', () => {
+  const reanimated = jest.requireActual('react-native-reanimated');
+  return {
+    __esModule: true,
+    ...reanimated,
+    useAnimatedProps: jest.fn(reanimated.useAnimatedProps),
+    useAnimatedReaction: jest.fn(reanimated.useAnimatedReaction),
+    useAnimatedStyle: jest.fn(reanimated.useAnimatedStyle),
+  };
+});
 
 const SPEC = {
   items: [
@@ -40,6 +51,12 @@ async function dropBasinAt(planPoint) {
   await dragBasinTo(planPoint);
   await sendPanEvent('onEnd', planPoint);
   await settleAnimations();
+}
+
+function startPinch() {
+  return act(async () =>
+    getByGestureTestId('plan-pinch').handlers.onStart({focalX: 0, focalY: 0}),
+  );
 }
 
 function getGestureHandlers(testId) {
@@ -80,6 +97,22 @@ test('a refused drop returns the item and names what is in the way', async () =>
   );
 });
 
+test('a pinch that starts on an item does not move it', async () => {
+  const {getItem} = await renderPlanner(SPEC);
+  await dragBasinTo(RIGHT_WALL);
+  await startPinch();
+  await sendPanEvent('onEnd', RIGHT_WALL);
+  await settleAnimations();
+  expect(getItem('basinPedestal').centre).toEqual(BASIN_CENTRE);
+});
+
+test('a pan that starts during a pinch does not move an item', async () => {
+  const {getItem} = await renderPlanner(SPEC);
+  await startPinch();
+  await dropBasinAt(RIGHT_WALL);
+  expect(getItem('basinPedestal').centre).toEqual(BASIN_CENTRE);
+});
+
 test('snapping to another wall plays a haptic tick', async () => {
   const {services} = await renderPlanner(SPEC);
   await dragBasinTo(BASIN_CENTRE);
@@ -106,18 +139,11 @@ test('every function that a gesture can reach is a worklet', async () => {
     `${cardId}-lift`,
     `${cardId}-tap`,
   ].flatMap(getGestureHandlers);
-  const entryPoints = {
-    ...Object.fromEntries(handlers),
-    getGhostStyle,
-    getLineLabelStyle,
-    getLineStyle,
-    getPointStyle,
-  };
 
-  const {plainCalls, workletNames} = findPlainCalls(entryPoints, [
-    measure,
-    scheduleOnRN,
-  ]);
+  const {plainCalls, workletNames} = findPlainCalls(
+    Object.fromEntries(handlers),
+    [measure, scheduleOnRN],
+  );
 
   expect(plainCalls).toEqual([]);
   expect(workletNames).toEqual(
@@ -127,6 +153,23 @@ test('every function that a gesture can reach is a worklet', async () => {
       'doConvexPolygonsOverlap',
       'zoomViewport',
     ]),
+  );
+});
+
+test('every function that an animated style can reach is a worklet', async () => {
+  await renderPlanner(SPEC);
+  await dragBasinTo(RIGHT_WALL);
+  const callbacks = [useAnimatedProps, useAnimatedReaction, useAnimatedStyle]
+    .flatMap(hook => hook.mock.calls.flat())
+    .filter(argument => typeof argument === 'function');
+
+  const {plainCalls, workletNames} = findPlainCalls({...callbacks}, [
+    scheduleOnRN,
+  ]);
+
+  expect(plainCalls).toEqual([]);
+  expect(workletNames).toEqual(
+    expect.arrayContaining(['getGhostStyle', 'getLineStyle', 'getPointStyle']),
   );
 });
 
