@@ -1,12 +1,13 @@
 import {memo} from 'react';
 import {View} from 'react-native';
 import {GestureDetector} from 'react-native-gesture-handler';
-import Animated, {useAnimatedStyle} from 'react-native-reanimated';
+import Animated from 'react-native-reanimated';
 import Svg from 'react-native-svg';
 import {ZoomLayer} from 'components/Tiling/ZoomLayer';
 import {PlanLayers} from 'drawings/plan/PlanLayers';
 import {RefusalMarks, SelectionMarks} from 'drawings/plan/SelectionMarks';
 import strings from 'localization/en';
+import {useDragOpacity} from '../drag/useDragOpacity';
 import {styles} from './styles';
 
 /** A zoomed plan is drawn this far beyond the canvas, so that a pan does not reveal its edge. */
@@ -38,7 +39,6 @@ export function PlanCanvas({
   drag,
   gesture,
 }) {
-  const {liveViewport, subject} = drag;
   const overscanPx = isFitted ? 0 : OVERSCAN_PX;
   const drawingSize = {
     width: size.width + 2 * overscanPx,
@@ -50,9 +50,7 @@ export function PlanCanvas({
     offsetY: viewport.offsetY + overscanPx,
   };
 
-  const marksStyle = useAnimatedStyle(() => ({
-    opacity: subject.get() === null ? 1 : 0,
-  }));
+  const marksStyle = useDragOpacity(drag, {isVisibleDuringDrag: false});
 
   return (
     <GestureDetector gesture={gesture}>
@@ -64,7 +62,7 @@ export function PlanCanvas({
         style={styles.canvas}>
         <ZoomLayer
           viewport={drawingViewport}
-          liveViewport={liveViewport}
+          liveViewport={drag.liveViewport}
           size={drawingSize}>
           <StaticPlan design={design} {...drawingViewport} {...drawingSize} />
           {(selectedItem || attempt) && (

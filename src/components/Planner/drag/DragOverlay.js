@@ -1,7 +1,8 @@
-import {View} from 'react-native';
+import Animated from 'react-native-reanimated';
 import {ItemGhost} from './ItemGhost';
 import {styles} from './styles';
 import {TileGhost} from './TileGhost';
+import {useDragOpacity} from './useDragOpacity';
 import {useSharedState} from './useSharedState';
 
 /** Draws what is being dragged over the canvas and the drawer. It alone re-renders during a drag. */
@@ -11,8 +12,9 @@ export function DragOverlay({design, viewport, drag}) {
     'worklet';
     return sharedSubject.get();
   });
+  const opacityStyle = useDragOpacity(drag, {isVisibleDuringDrag: true});
   return (
-    <View aria-hidden style={styles.overlay}>
+    <Animated.View aria-hidden style={[styles.overlay, opacityStyle]}>
       {subject?.placement && (
         <ItemGhost
           design={design}
@@ -29,6 +31,6 @@ export function DragOverlay({design, viewport, drag}) {
           drag={drag}
         />
       )}
-    </View>
+    </Animated.View>
   );
 }

@@ -1,9 +1,9 @@
 import {useMemo} from 'react';
 import {StyleSheet} from 'react-native';
 import Animated, {useAnimatedStyle} from 'react-native-reanimated';
-import Svg, {G, Polygon} from 'react-native-svg';
+import Svg, {G, Path} from 'react-native-svg';
 import {getFamily, getFamilyBounds} from 'domain/placement/family';
-import {formatPoints, toScreenPoints} from 'drawings/common/viewport';
+import {formatPolygonPath, toScreenPoints} from 'drawings/common/viewport';
 import {ItemOutline, PlanItems} from 'drawings/plan/PlanItems';
 import {colors} from 'theme';
 import {resolveDraggedItem} from '../useDropActions';
@@ -28,19 +28,14 @@ function getCentredSize(family) {
 
 /** Fades the family at its stored position, since the plan is not redrawn during a drag. */
 function OriginMask({family, viewport}) {
+  const path = family
+    .map(member =>
+      formatPolygonPath(toScreenPoints(viewport, member.footprint)),
+    )
+    .join('');
   return (
     <Svg style={StyleSheet.absoluteFill} width="100%" height="100%">
-      <G opacity={0.75}>
-        {family.map(member => (
-          <Polygon
-            key={member.id}
-            points={formatPoints(toScreenPoints(viewport, member.footprint))}
-            fill={colors.surface}
-            stroke={colors.surface}
-            strokeWidth={1}
-          />
-        ))}
-      </G>
+      <Path d={path} fill={colors.surface} fillOpacity={0.75} />
     </Svg>
   );
 }
