@@ -6,12 +6,10 @@ import {
 import {FLOOR} from 'domain/tiling/tileAreas';
 import {findNearestWall} from './containment';
 import {getRootItem} from './family';
+import {findItem} from './items';
 
-/**
- * Returns the items that a touch at `point` could mean, most likely first. An item
- * narrower than `touchSizeMm` is enlarged to it, so that a tap or mirror is easy to hit.
- */
-export function findItemsAtPoint(items, point, touchSizeMm) {
+/** Returns the items at `point`, smallest first. An item narrower than `touchSizeMm` is enlarged to it. */
+function findHitItems(items, point, touchSizeMm) {
   'worklet';
   return items
     .map(item => {
@@ -20,14 +18,11 @@ export function findItemsAtPoint(items, point, touchSizeMm) {
         : getDistanceToBoundary(point, item.footprint);
       const reachMm =
         Math.max(0, touchSizeMm - Math.min(item.widthMm, item.depthMm)) / 2;
-      // An enclosure is as large as its tray, and is drawn over it.
-      const areaMm2 =
-        item.widthMm * item.depthMm - (item.parentId === null ? 0 : 1);
       return {
         item,
         isHit: distanceMm <= reachMm,
         isDirect: distanceMm < reachMm / 2 || distanceMm === 0,
-        areaMm2,
+        areaMm2: item.widthMm * item.depthMm,
       };
     })
     .filter(hit => hit.isHit)
@@ -36,6 +31,19 @@ export function findItemsAtPoint(items, point, touchSizeMm) {
         Number(b.isDirect) - Number(a.isDirect) || a.areaMm2 - b.areaMm2,
     )
     .map(hit => hit.item);
+}
+
+/**
+ * Returns the items that a touch at `point` could mean, most likely first: the smallest,
+ * except that a root comes before its own children, since it is what a drag moves.
+ */
+export function findItemsAtPoint(items, point, touchSizeMm) {
+  'worklet';
+  const hitItems = findHitItems(items, point, touchSizeMm);
+  const root =
+    hitItems.length > 0 &&
+    findItem(hitItems, getRootItem(items, hitItems[0]).id);
+  return root ? [root, ...hitItems.filter(item => item !== root)] : hitItems;
 }
 
 /** Returns the id to select after a tap on the items with `hitIds`: repeated taps step through a stack. */

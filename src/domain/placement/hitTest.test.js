@@ -12,9 +12,16 @@ const {items} = addShapes(buildGenericDesign(), [
 ]);
 const [vanity, basin, mirror] = items;
 
-test('the smallest item under the point comes first', () => {
+test('a root comes before its children', () => {
   expect(findItemsAtPoint(items, basin.centre, TOUCH_SIZE_MM)).toEqual([
+    vanity,
     basin,
+  ]);
+});
+
+test('of unrelated items, the smallest comes first', () => {
+  expect(findItemsAtPoint(items, mirror.centre, TOUCH_SIZE_MM)).toEqual([
+    mirror,
     vanity,
   ]);
 });

@@ -32,7 +32,7 @@ export default {
   hints: {
     add: 'Drag a product into the room, or tap it to add it.',
     move: 'Drag an item to move it. It turns to the nearest wall.',
-    stack: 'Tap again to select what is underneath.',
+    stack: 'Tap again to select what sits on it.',
     tile: 'Drag a tile onto the floor or a wall.',
     zoom: 'Pinch to zoom. Drag the floor to move around.',
   },
