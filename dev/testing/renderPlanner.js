@@ -10,7 +10,7 @@ import {createSignedInStore} from './createSignedInStore';
 import {RECTANGLE, findItemByShape} from './placementSupport';
 import {renderScreen} from './renderScreen';
 
-const CANVAS_LAYOUT = {x: 0, y: 0, width: 750, height: 560};
+const CANVAS_SIZE = {width: 750, height: 560};
 // Longer than any of the Planner's animations.
 const SETTLE_DURATION_MS = 1000;
 
@@ -24,12 +24,20 @@ export async function pressButton(name, role = 'button') {
   await settleAnimations();
 }
 
+export function getPlanViewport() {
+  return screen.UNSAFE_getByType(PlanCanvas).props.viewport;
+}
+
+export function resizeCanvas({width, height}) {
+  fireEvent(screen.getByTestId('plan-canvas'), 'layout', {
+    nativeEvent: {layout: {x: 0, y: 0, width, height}},
+  });
+  return settleAnimations();
+}
+
 /** Calls a handler of the canvas's pan gesture with a point of the plan, in mm. */
 export function sendPanEvent(handlerName, planPoint) {
-  const point = toScreenPoint(
-    screen.UNSAFE_getByType(PlanCanvas).props.viewport,
-    planPoint,
-  );
+  const point = toScreenPoint(getPlanViewport(), planPoint);
   return act(() => {
     getByGestureTestId('plan-pan').handlers[handlerName](point, true);
     return jest.advanceTimersByTimeAsync(50);
@@ -56,10 +64,7 @@ export async function renderPlanner(
     services,
     windowSize,
   });
-  fireEvent(screen.getByTestId('plan-canvas'), 'layout', {
-    nativeEvent: {layout: CANVAS_LAYOUT},
-  });
-  await settleAnimations();
+  await resizeCanvas(CANVAS_SIZE);
   const getDesign = () => selectDesign(store.getState(), projectId);
   return {
     store,

@@ -19,7 +19,6 @@ import {getRefusalMessage} from './usePlannerEdits';
 
 /** In a lower window, such as a phone on its side, the drawer is beside the canvas. */
 const MIN_STACKED_HEIGHT = 500;
-const UNMEASURED_SIZE = {width: 0, height: 0};
 
 /** The canvas over the catalogue drawer. They share one drag, whose overlay covers both. */
 export function Workspace({
@@ -35,7 +34,6 @@ export function Workspace({
   const {height: windowHeight, hasSidePanel} = useLayout();
   const isShortWindow = windowHeight < MIN_STACKED_HEIGHT;
   const canvasRef = useAnimatedRef();
-  const [size, setSize] = useState(UNMEASURED_SIZE);
   const [category, setCategory] = useState('bath');
   const {projectId, room, outline} = design;
   const roomDesign = useMemo(
@@ -43,7 +41,7 @@ export function Workspace({
     [projectId, room, outline],
   );
 
-  const view = usePlanViewport(design, size);
+  const view = usePlanViewport(design, selectedItem);
   const dropActions = useDropActions(edits, onSelect);
   const drag = useDragController(design, view.liveViewport, dropActions);
 
@@ -64,29 +62,18 @@ export function Workspace({
     onTapItems: selectTappedItem,
   });
 
-  function handleLayout({nativeEvent: {layout}}) {
-    // A screen that is covered by another can report an empty layout.
-    if (
-      layout.width > 0 &&
-      layout.height > 0 &&
-      (layout.width !== size.width || layout.height !== size.height)
-    ) {
-      setSize({width: layout.width, height: layout.height});
-    }
-  }
-
   return (
     <View style={[styles.fill, isShortWindow && styles.row]}>
       <Animated.View
         ref={canvasRef}
         testID="plan-canvas"
         collapsable={false}
-        onLayout={handleLayout}
+        onLayout={view.handleLayout}
         style={styles.fill}>
-        {size !== UNMEASURED_SIZE && (
+        {view.isMeasured && (
           <PlanCanvas
             design={design}
-            size={size}
+            size={view.size}
             viewport={view.viewport}
             isFitted={view.isFitted}
             selectedItem={selectedItem}
