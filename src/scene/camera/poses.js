@@ -27,10 +27,10 @@ export const WALK = 'walk';
 export const STILL_ASPECT = 4 / 3;
 
 const ORBIT_FOV_DEG = 30;
-const ORBIT_MARGIN = 1.1;
+const ORBIT_MARGIN = 1.12;
 
 /** Raises the room clear of the controls along the bottom. */
-const ORBIT_SHIFT_Y = -0.06;
+const ORBIT_SHIFT_Y = -0.08;
 const ELEVATION_LIMITS_DEG = [4, 88];
 const ZOOM_LIMITS = [0.7, 3];
 const WALK_FOV_LIMITS_DEG = [30, 90];
@@ -144,7 +144,7 @@ function getOrbitCamera(pose, {outline, room}, aspect) {
   const distance = (radiusMm * METRES_PER_MM * ORBIT_MARGIN) / halfTangent;
   const target = toScenePoint(
     pose.target,
-    room.ceilingHeightMm * (0.3 + 0.14 / pose.zoom),
+    room.ceilingHeightMm * (0.3 + 0.17 / pose.zoom),
   );
   const direction = getViewDirection(
     pose.headingDeg,

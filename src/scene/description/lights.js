@@ -15,7 +15,7 @@ const BEAM_EXPONENT = 2;
 const CONTENTS_ABSORPTION = 0.06;
 
 /** As a photographer would, the lights offset this much of the tint that the surfaces give the room. */
-const WHITE_BALANCE_STRENGTH = 0.7;
+const WHITE_BALANCE_STRENGTH = 0.45;
 
 /** The share of a window's light that passes its frame and reveal. */
 const WINDOW_TRANSMISSION = 0.8;

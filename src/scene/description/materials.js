@@ -88,7 +88,7 @@ function createFinishMaterial(finishId) {
     : defineOpaque(colour, ROUGHNESS_BY_MATERIAL[material]);
 }
 
-const PILE = {slope: 0.9, wavelength: 0.003, mottle: 0.2};
+const PILE = {slope: 0.4, wavelength: 0.0025, mottle: 0.09};
 
 /** The material of each slot that does not depend on the item or the lighting. */
 const SLOT_MATERIALS = {
