@@ -80,6 +80,7 @@ export function Workspace({
             attempt={attempt}
             drag={drag}
             gesture={gesture}
+            onSelect={onSelect}
           />
         )}
         {design.items.length === 0 && (

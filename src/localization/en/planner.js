@@ -17,6 +17,7 @@ const NOUNS = {
 /** Parameters named `item`, `other` and `parent` are categories. */
 export default {
   planLabel: 'Plan of the room',
+  noSelection: 'Nothing selected',
   zoomIn: 'Zoom in',
   zoomOut: 'Zoom out',
   fitRoom: 'Fit the room',

@@ -4,6 +4,7 @@ import {GestureDetector} from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 import Svg from 'react-native-svg';
 import {ZoomLayer} from 'components/Tiling/ZoomLayer';
+import {getNextSelectedId} from 'domain/placement/hitTest';
 import {PlanLayers} from 'drawings/plan/PlanLayers';
 import {RefusalMarks, SelectionMarks} from 'drawings/plan/SelectionMarks';
 import strings from 'localization/en';
@@ -12,6 +13,12 @@ import {styles} from './styles';
 
 /** A zoomed plan is drawn this far beyond the canvas, so that a pan does not reveal its edge. */
 const OVERSCAN_PX = 200;
+
+const SELECTION_ACTIONS = [{name: 'increment'}, {name: 'decrement'}];
+
+function getItemName({product}) {
+  return product?.name ?? strings.planner.panel.obstacleTitle;
+}
 
 const StaticPlan = memo(function StaticPlanSvg({
   design,
@@ -38,6 +45,7 @@ export function PlanCanvas({
   attempt,
   drag,
   gesture,
+  onSelect,
 }) {
   const overscanPx = isFitted ? 0 : OVERSCAN_PX;
   const drawingSize = {
@@ -52,12 +60,28 @@ export function PlanCanvas({
 
   const marksStyle = useDragOpacity(drag, {isVisibleDuringDrag: false});
 
+  /** A screen reader steps through the items by swiping up and down. */
+  function selectAdjacentItem({nativeEvent: {actionName}}) {
+    const itemIds = design.items.map(item => item.id);
+    onSelect(
+      getNextSelectedId(
+        actionName === 'increment' ? itemIds : itemIds.reverse(),
+        selectedItem?.id,
+      ),
+    );
+  }
+
   return (
     <GestureDetector gesture={gesture}>
       <View
         accessible
-        role="img"
+        accessibilityRole="adjustable"
         aria-label={strings.planner.planLabel}
+        aria-valuetext={
+          selectedItem ? getItemName(selectedItem) : strings.planner.noSelection
+        }
+        accessibilityActions={SELECTION_ACTIONS}
+        onAccessibilityAction={selectAdjacentItem}
         collapsable={false}
         style={styles.canvas}>
         <ZoomLayer

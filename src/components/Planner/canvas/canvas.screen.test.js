@@ -1,9 +1,11 @@
+import {fireEvent, screen} from '@testing-library/react-native';
 import {toScreenPoint} from 'drawings/common/viewport';
 import {
   getPlanViewport,
   pressButton,
   renderPlanner,
   resizeCanvas,
+  settleAnimations,
 } from '../../../../dev/testing/renderPlanner';
 
 jest.useFakeTimers({advanceTimers: true});
@@ -44,4 +46,13 @@ describe('when the canvas shrinks', () => {
       toScreenPoint(getPlanViewport(), getItem('wcCloseCoupled').centre),
     ).toEqual({x: expect.closeTo(375), y: expect.closeTo(150)});
   });
+});
+
+test('a screen reader can step from a product to boxing', async () => {
+  await renderPlanner(SPEC, {selectedShapeId: 'wcCloseCoupled'});
+  fireEvent(screen.getByLabelText('Plan of the room'), 'accessibilityAction', {
+    nativeEvent: {actionName: 'increment'},
+  });
+  await settleAnimations();
+  expect(screen.getByRole('heading', {name: 'Boxing'})).toBeVisible();
 });
