@@ -90,7 +90,7 @@ export function PlannerScreen({navigation, route}) {
             <Workspace
               selectedItem={selectedItem}
               attempt={attempt}
-              isDrawerHidden={hasSheet}
+              isDrawerCovered={hasSheet}
               onSuggestLayout={() =>
                 navigation.navigate(ROUTES.SUGGESTIONS, {projectId})
               }

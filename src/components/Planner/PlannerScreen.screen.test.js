@@ -1,5 +1,6 @@
 import {fireEvent, screen, userEvent} from '@testing-library/react-native';
 import {ROUTES} from 'navigation/routes';
+import {setKeyboardHeight} from '../../../dev/testing/keyboard';
 import {
   pressButton,
   renderPlanner,
@@ -120,6 +121,21 @@ describe('a typed value', () => {
       finish: 'anthracite',
       bounds: {minX: 65},
     });
+  });
+});
+
+describe('with the keyboard open', () => {
+  test('for a dimension, the drawer is hidden', async () => {
+    await renderPlanner({items: [BATH]}, WITH_BATH_SELECTED);
+    setKeyboardHeight(400);
+    expect(screen.queryByTestId('catalogue-drawer')).toBeNull();
+  });
+
+  test('for a search, the drawer stays', async () => {
+    await renderPlanner({items: [BATH]}, WITH_BATH_SELECTED);
+    await pressButton('Search products');
+    setKeyboardHeight(400);
+    expect(screen.getByTestId('catalogue-drawer')).toBeVisible();
   });
 });
 

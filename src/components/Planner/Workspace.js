@@ -27,7 +27,7 @@ export function Workspace({
   attempt,
   edits,
   isReadOnly,
-  isDrawerHidden,
+  isDrawerCovered,
   onSelect,
   onSuggestLayout,
 }) {
@@ -112,7 +112,8 @@ export function Workspace({
           category={category}
           drag={drag}
           canvasRef={canvasRef}
-          isHidden={isDrawerHidden}
+          hasSelection={selectedItem !== null}
+          isCovered={isDrawerCovered}
           isBesideCanvas={isShortWindow}
           onChangeCategory={setCategory}
           onAdd={dropActions.addPlacement}

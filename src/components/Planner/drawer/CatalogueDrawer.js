@@ -10,6 +10,7 @@ import {COMPACT_CARD_SIZE} from 'components/ProductCard/ProductCard';
 import {CATEGORIES} from 'domain/catalogue/shapes';
 import {OBSTACLE_PRESETS} from 'domain/placement/addItem';
 import {useBackButton} from 'hooks/useBackButton';
+import {useIsKeyboardVisible} from 'hooks/useIsKeyboardVisible';
 import {useProductSearch} from 'hooks/useProductSearch';
 import strings from 'localization/en';
 import {FixtureCard, ObstacleCard, TileCard} from './DrawerCards';
@@ -50,7 +51,8 @@ export const CatalogueDrawer = memo(function CatalogueDrawerView({
   category,
   drag,
   canvasRef,
-  isHidden,
+  hasSelection,
+  isCovered,
   isBesideCanvas,
   onChangeCategory,
   onAdd,
@@ -59,6 +61,10 @@ export const CatalogueDrawer = memo(function CatalogueDrawerView({
   // Null while the search field is closed.
   const [query, setQuery] = useState(null);
   const [tileMenu, setTileMenu] = useState(null);
+  const isKeyboardVisible = useIsKeyboardVisible();
+  // While a dimension is typed, the plan needs all the height above the keyboard.
+  const isHidden =
+    isCovered || (hasSelection && isKeyboardVisible && query === null);
   const entries = useDrawerEntries(category, query ?? '');
   const chooseTile = useCallback(
     product => setTileMenu({product, isVisible: true}),
@@ -95,6 +101,7 @@ export const CatalogueDrawer = memo(function CatalogueDrawerView({
   return (
     <View
       testID="catalogue-drawer"
+      aria-hidden={isHidden}
       style={[
         styles.drawer,
         isBesideCanvas && styles.sideDrawer,

@@ -22,7 +22,13 @@ export const styles = StyleSheet.create({
   },
   searchHeader: {paddingRight: LIST_PADDING},
   sideDrawer: {width: sizes.panel, paddingVertical: spacing.xs},
-  hidden: {display: 'none'},
+  // On iOS, display: 'none' unmounts the native views, with their gestures and scroll offset.
+  hidden: {
+    height: 0,
+    paddingVertical: 0,
+    borderTopWidth: 0,
+    overflow: 'hidden',
+  },
   fill: {flex: 1},
   chipRow: {flexShrink: 1},
   chips: {paddingRight: LIST_PADDING},
