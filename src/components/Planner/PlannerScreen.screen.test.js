@@ -1,4 +1,5 @@
 import {fireEvent, screen, userEvent} from '@testing-library/react-native';
+import {Keyboard} from 'react-native';
 import {ROUTES} from 'navigation/routes';
 import {setKeyboardHeight} from '../../../dev/testing/keyboard';
 import {
@@ -108,6 +109,14 @@ describe('a typed value', () => {
     expect(
       screen.getByText('Use whole millimetres, without a comma or point.'),
     ).toBeVisible();
+  });
+
+  test('is finished by another edit', async () => {
+    await renderPlanner({items: [BATH]}, WITH_BATH_SELECTED);
+    await typeValue('From left wall', '45');
+    const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss').mockClear();
+    await pressButton('90°', 'radio');
+    expect(dismissKeyboard).toHaveBeenCalled();
   });
 
   test('after an undo in the middle of typing leaves earlier edits alone', async () => {

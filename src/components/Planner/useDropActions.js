@@ -1,5 +1,4 @@
 import {useMemo} from 'react';
-import {Keyboard} from 'react-native';
 import {useStore} from 'react-redux';
 import {addItem} from 'domain/placement/addItem';
 import {createId} from 'domain/ids';
@@ -43,7 +42,6 @@ export function useDropActions({commitEdit}, onSelect) {
   return useMemo(() => {
     function selectResult(proposal) {
       if (proposal) {
-        Keyboard.dismiss();
         onSelect(proposal.items[0].id);
       }
       return proposal !== null;

@@ -1,4 +1,5 @@
 import {useEffect, useMemo, useRef, useState} from 'react';
+import {Keyboard} from 'react-native';
 import {useStore} from 'react-redux';
 import {findItem} from 'domain/placement/items';
 import {useServices} from 'hooks/useServices';
@@ -48,6 +49,8 @@ export function usePlannerEdits(projectId) {
 
     /** Applies the edit as one undo step. Returns its proposal, or null when it is refused. */
     function commitEdit(edit, {showsAttempt = true} = {}) {
+      // A focused field would keep showing its typed text, although the edit changes its value.
+      Keyboard.dismiss();
       typedStepRef.current = null;
       const proposal = edit(getDesign());
       const {refusal} = proposal;
