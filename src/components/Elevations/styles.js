@@ -25,6 +25,7 @@ export const styles = StyleSheet.create({
   },
   phoneSheetHeader: {paddingTop: spacing.sm, paddingBottom: 0},
 
+  fitButton: {position: 'absolute', top: spacing.sm, right: spacing.lg},
   details: {gap: spacing.sm},
   wideDetails: {
     alignItems: 'flex-start',

@@ -111,17 +111,18 @@ function SelectedItem({
   );
 }
 
-/** A dimensioned drawing of the result of getWallElevation. */
+/** A dimensioned drawing of the result of getWallElevation. It is fitted unless a viewport is given. */
 export function ElevationDrawing({
   design,
   elevation,
   width,
   height,
+  viewport: requestedViewport,
   selectedItemId = null,
 }) {
   const {viewport, rows, levels, dimensions} = useMemo(
-    () => layOutElevation(elevation, {width, height}),
-    [elevation, width, height],
+    () => layOutElevation(elevation, {width, height}, requestedViewport),
+    [elevation, width, height, requestedViewport],
   );
   const {schedule, wall} = elevation;
   const selectedEntry = schedule.find(

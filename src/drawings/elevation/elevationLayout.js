@@ -54,26 +54,34 @@ function layOutLevels({levels, wall}, viewport) {
   }));
 }
 
-/**
- * Fits an elevation and its dimension rows into size. Returns, in px, the viewport,
- * the dimensions, the rows below the wall ({name, y}) and the item levels to its right.
- */
-export function layOutElevation(elevation, size) {
-  const {wall, ceilingHeightMm, chains, levels} = elevation;
-  const rowPx = Math.min(size.width, size.height) < COMPACT_SIZE_PX ? 26 : 34;
-  const bottomChains = [
-    ...['edges', 'centres']
-      .filter(name => hasInnerStops(chains[name]))
-      .map(name => ({name, chain: chains[name]})),
-    {name: 'overall', chain: [0, wall.lengthMm]},
-  ];
-  const topChains = [chains.surfaceOffsets].filter(hasInnerStops);
-  const leftChains = [
-    ...[chains.surfaceHeights].filter(hasInnerStops),
-    [0, ceilingHeightMm],
-  ];
+function getRowSpacing({width, height}) {
+  return Math.min(width, height) < COMPACT_SIZE_PX ? 26 : 34;
+}
+
+/** Returns the chains that are drawn on each side of the wall, innermost first. */
+function groupChains({wall, ceilingHeightMm, chains}) {
+  return {
+    bottomChains: [
+      ...['edges', 'centres']
+        .filter(name => hasInnerStops(chains[name]))
+        .map(name => ({name, chain: chains[name]})),
+      {name: 'overall', chain: [0, wall.lengthMm]},
+    ],
+    topChains: [chains.surfaceOffsets].filter(hasInnerStops),
+    leftChains: [
+      ...[chains.surfaceHeights].filter(hasInnerStops),
+      [0, ceilingHeightMm],
+    ],
+  };
+}
+
+/** Returns the viewport that fits an elevation and its dimension rows into size. */
+export function fitElevation(elevation, size) {
+  const {wall, ceilingHeightMm, levels} = elevation;
+  const {bottomChains, topChains, leftChains} = groupChains(elevation);
+  const rowPx = getRowSpacing(size);
   const marginPx = rowPx / 2 + FRAME_WIDTH_PX;
-  const viewport = fitElevationViewport(wall.lengthMm, ceilingHeightMm, size, {
+  return fitElevationViewport(wall.lengthMm, ceilingHeightMm, size, {
     top: topChains.length * rowPx + marginPx,
     right:
       levels.length > 0 || bottomChains.length > 1
@@ -82,7 +90,20 @@ export function layOutElevation(elevation, size) {
     bottom: FRAME_WIDTH_PX + bottomChains.length * rowPx + marginPx,
     left: leftChains.length * rowPx + marginPx,
   });
-  const topLeft = toElevationPoint(viewport, 0, ceilingHeightMm);
+}
+
+/**
+ * Returns, in px, the viewport, the dimensions, the rows below the wall
+ * ({name, y}) and the item levels to its right.
+ */
+export function layOutElevation(
+  elevation,
+  size,
+  viewport = fitElevation(elevation, size),
+) {
+  const {bottomChains, topChains, leftChains} = groupChains(elevation);
+  const rowPx = getRowSpacing(size);
+  const topLeft = toElevationPoint(viewport, 0, elevation.ceilingHeightMm);
 
   const getHorizontalDimensions = (chain, y) =>
     listSpans(chain).map(({fromMm, toMm}) => ({

@@ -1,12 +1,12 @@
 /** Wall coordinates have y up from the floor, so they are negated on the way to the screen. */
 import {fitViewport, toScreenPoint} from 'drawings/common/viewport';
 
+export function getElevationBounds(lengthMm, heightMm) {
+  return {minX: 0, minY: -heightMm, maxX: lengthMm, maxY: 0};
+}
+
 export function fitElevationViewport(lengthMm, heightMm, size, padding) {
-  return fitViewport(
-    {minX: 0, minY: -heightMm, maxX: lengthMm, maxY: 0},
-    size,
-    padding,
-  );
+  return fitViewport(getElevationBounds(lengthMm, heightMm), size, padding);
 }
 
 export function toElevationPoint(viewport, offsetMm, heightMm) {
