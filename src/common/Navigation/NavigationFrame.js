@@ -7,12 +7,16 @@ import {colors, sizes, spacing} from 'theme';
 import {KeyboardSafeView} from '../Keyboard/KeyboardSafeView';
 import {NavigationItem} from './NavigationItem';
 
+// Below this window height, a project's rail would scroll at its usual spacing.
+const COMPACT_RAIL_HEIGHT = 720;
+
 /**
  * Frames a screen with the navigation rail (tablet) or the bottom bar (phone).
  * Items are NavigationItem props. The status bar sits on the navigation colour.
  */
 export function NavigationFrame({railHeader, railItems, barItems, children}) {
-  const {isPhone} = useLayout();
+  const {isPhone, height} = useLayout();
+  const isRailCompact = height < COMPACT_RAIL_HEIGHT;
   const insets = useSafeAreaInsets();
   const isKeyboardVisible = useIsKeyboardVisible();
   const bottomInset = useBottomInset();
@@ -34,10 +38,17 @@ export function NavigationFrame({railHeader, railItems, barItems, children}) {
             role="tablist"
             showsVerticalScrollIndicator={false}
             style={styles.rail}
-            contentContainerStyle={styles.railContent}>
+            contentContainerStyle={[
+              styles.railContent,
+              isRailCompact && styles.compactRailContent,
+            ]}>
             {railHeader}
             {railItems.map(item => (
-              <NavigationItem key={item.label} {...item} />
+              <NavigationItem
+                key={item.label}
+                {...item}
+                style={isRailCompact && styles.compactRailItem}
+              />
             ))}
           </ScrollView>
         )}
@@ -71,6 +82,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.sm,
     paddingVertical: spacing.md,
   },
+  compactRailContent: {gap: 2, paddingVertical: spacing.xs},
+  compactRailItem: {minHeight: 52},
   content: {flex: 1, backgroundColor: colors.background, overflow: 'hidden'},
   bar: {
     flexDirection: 'row',
