@@ -46,3 +46,10 @@ test('a request that does not fit', async ({app, account, saveScreenshot}) => {
   await app.getButton('Use layout 1').waitFor();
   await saveScreenshot('suggestions-omitted');
 });
+
+test('a room where nothing fits', async ({app, account, saveScreenshot}) => {
+  await openSuggestions({app, account}, buildEmptyRoom(900, 1100));
+  await app.tap('Show layouts');
+  await app.getButton('Change the list').waitFor();
+  await saveScreenshot('suggestions-nothing-fits');
+});

@@ -31,7 +31,7 @@ test('a customer name of spaces is refused beside its field', async () => {
   await userEvent.type(screen.getByLabelText('Customer name'), '  ');
   await pressButton('Create project');
   expect(screen.getByRole('alert')).toHaveTextContent(
-    "Enter the customer's name.",
+    'Enter the customer’s name.',
   );
 });
 

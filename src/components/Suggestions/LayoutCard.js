@@ -5,6 +5,7 @@ import {Card} from 'common/Card/Card';
 import {MeasuredView} from 'common/MeasuredView/MeasuredView';
 import {Text} from 'common/Text/Text';
 import {PlanDrawing} from 'drawings/plan/PlanDrawing';
+import {useLayout} from 'hooks/useLayout';
 import {useProposalTotal} from 'hooks/useProposalTotal';
 import strings from 'localization/en';
 import {ProposalPrice} from './ProposalPrice';
@@ -15,9 +16,13 @@ const labels = strings.suggestions;
 export function LayoutCard({design, layout, index, onApply}) {
   const {proposedDesign, ...price} = useProposalTotal(design, layout.changes);
   const name = labels.layoutName(index + 1);
+  const {isPhone, hasSidePanel} = useLayout();
+  const hasTwoColumns = !isPhone && !hasSidePanel;
   const isBest = index === 0;
   return (
-    <Card isPadded={false} style={styles.layoutCard}>
+    <Card
+      isPadded={false}
+      style={[styles.layoutCard, hasTwoColumns && styles.halfWidthCard]}>
       <MeasuredView style={styles.layoutPlan}>
         {size => <PlanDrawing design={proposedDesign} {...size} />}
       </MeasuredView>

@@ -6,6 +6,7 @@ import {OptionCard} from 'common/OptionCard/OptionCard';
 import {Panel} from 'common/Panel/Panel';
 import {PanelLayout} from 'common/Panel/PanelLayout';
 import {FIXTURES, listPlacedFixtureIds} from 'domain/suggestions/fixtures';
+import {useLayout} from 'hooks/useLayout';
 import strings from 'localization/en';
 import {colors} from 'theme';
 import {ProductPicture} from '../ProductCard/ProductPicture';
@@ -26,6 +27,7 @@ function getPictureShapeId(fixtureId) {
 }
 
 function FixtureCard({fixtureId, product, isChecked, isPlaced, onPress}) {
+  const {isPhone} = useLayout();
   return (
     <OptionCard
       role="checkbox"
@@ -34,7 +36,7 @@ function FixtureCard({fixtureId, product, isChecked, isPlaced, onPress}) {
       isSelected={isChecked}
       disabled={isPlaced}
       onPress={onPress}
-      style={styles.fixtureCard}>
+      style={[styles.fixtureCard, isPhone && styles.phoneFixtureCard]}>
       <ProductPicture product={product} style={styles.fixturePicture} />
       {isChecked && (
         <CircleCheck

@@ -5,6 +5,7 @@ import {Circle} from 'react-native-svg';
 import {Button} from 'common/Button/Button';
 import {MeasuredView} from 'common/MeasuredView/MeasuredView';
 import {Text} from 'common/Text/Text';
+import {getDirection} from 'domain/geometry/vector';
 import {snapSoilPipe} from 'domain/suggestions/soilPipe';
 import {DrawingLabel} from 'drawings/common/DrawingLabel';
 import {toModelPoint, toScreenPoint} from 'drawings/common/viewport';
@@ -16,9 +17,13 @@ import {styles} from './styles';
 const labels = strings.suggestions;
 
 const MARKER_RADIUS_PX = 11;
-const LABEL_OFFSET_PX = 28;
+const LABEL_OFFSET_PX = {x: 68, y: 32};
 
-function SoilPipeMarker({point, isLabelBelow}) {
+/** The label is on the room's side of the marker, clear of the wall's dimension. */
+function SoilPipeMarker({soilPipe, outline, viewport}) {
+  const position = {x: soilPipe.xMm, y: soilPipe.yMm};
+  const point = toScreenPoint(viewport, position);
+  const inward = getDirection(position, outline.interiorPoint);
   return (
     <>
       <Circle
@@ -30,8 +35,8 @@ function SoilPipeMarker({point, isLabelBelow}) {
         strokeWidth={5}
       />
       <DrawingLabel
-        x={point.x}
-        y={point.y + (isLabelBelow ? LABEL_OFFSET_PX : -LABEL_OFFSET_PX)}
+        x={point.x + inward.x * LABEL_OFFSET_PX.x}
+        y={point.y + inward.y * LABEL_OFFSET_PX.y}
         text={labels.soilPipe}
         variant="selected"
       />
@@ -60,8 +65,9 @@ export function SoilPipePlan({design, soilPipe, onChange}) {
     return (
       soilPipe && (
         <SoilPipeMarker
-          point={toScreenPoint(viewport, {x: soilPipe.xMm, y: soilPipe.yMm})}
-          isLabelBelow={soilPipe.yMm < design.outline.interiorPoint.y}
+          soilPipe={soilPipe}
+          outline={design.outline}
+          viewport={viewport}
         />
       )
     );

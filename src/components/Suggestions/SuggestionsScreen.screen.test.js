@@ -58,6 +58,6 @@ test('a bath that does not fit is named', async () => {
   await userEvent.press(getCheckbox('Bath'));
   await pressButton('Show layouts');
   expect(
-    await screen.findByText(/There isn't room for the bath/),
+    await screen.findByText(/There isn’t room for the bath/),
   ).toBeOnTheScreen();
 });

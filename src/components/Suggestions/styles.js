@@ -5,6 +5,7 @@ export const styles = StyleSheet.create({
   body: {flex: 1, backgroundColor: colors.background},
   fixtureGrid: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
   fixtureCard: {width: 104, flexGrow: 1, maxWidth: 120},
+  phoneFixtureCard: {width: '23%', flexGrow: 0, paddingHorizontal: spacing.xs},
   fixturePicture: {width: '100%', height: 64, borderRadius: radii.small},
   fixtureCheck: {position: 'absolute', top: spacing.xs, right: spacing.xs},
   soilPipeCaption: {
@@ -29,7 +30,8 @@ export const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: spacing.lg,
   },
-  layoutCard: {flexBasis: 300, flexGrow: 1, maxWidth: 480},
+  layoutCard: {flexBasis: 280, flexGrow: 1, maxWidth: 480},
+  halfWidthCard: {maxWidth: '49%'},
   layoutPlan: {
     flex: 0,
     flexBasis: 'auto',

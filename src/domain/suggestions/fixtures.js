@@ -58,7 +58,7 @@ export const FIXTURES = {
 export const FIXTURE_IDS = Object.keys(FIXTURES);
 
 /** Returns the id of the fixture that `item` provides, or null. */
-export function getFixtureId(item) {
+function getFixtureId(item) {
   const isMatch = ({categories, shapeIds}) =>
     categories.includes(item.category) || shapeIds?.includes(item.shape.id);
   return FIXTURE_IDS.find(fixtureId => isMatch(FIXTURES[fixtureId])) ?? null;

@@ -17,7 +17,6 @@ export default {
   next: 'Next',
   noPrice: 'No price',
   save: 'Save',
-  search: 'Search',
   tryAgain: 'Try again',
   discardChangesTitle: 'Discard your changes?',
   discardChangesMessage: 'What you have typed here has not been saved.',

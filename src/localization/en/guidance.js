@@ -10,7 +10,7 @@ export default {
       detail: 'Drag them in, or ask for a suggested layout.',
     },
     conflicts: {
-      title: "Move what doesn't fit",
+      title: 'Move what doesn’t fit',
       detail: 'It is outlined in red on the plan.',
     },
     floor: {

@@ -1,7 +1,6 @@
 export default {
   title: 'Choose a look',
-  subtitle:
-    'Sets the tiles, paint and finishes. The fixtures stay as they are.',
+  subtitle: 'Sets the tiles, paint and finishes.',
   applied: name => `${name} applied. Undo puts things back.`,
   presets: {
     spa: {

@@ -30,7 +30,7 @@ export default {
     newHeading: 'Who is this bathroom for?',
     newMessage: 'Only the name is needed. You can change all of this later.',
     customerName: 'Customer name',
-    customerNameRequired: "Enter the customer's name.",
+    customerNameRequired: 'Enter the customer’s name.',
     roomName: 'Room name',
     defaultRoomName: 'Bathroom',
     roomNameSuggestions: [

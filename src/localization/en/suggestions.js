@@ -43,12 +43,12 @@ export default {
   useLayoutNamed: name => `Use ${name.toLowerCase()}`,
   changeRequest: 'Change the list',
   noRoomFor: fixtureIds =>
-    `There isn't room for ${joinWords(fixtureIds.map(id => FIXTURE_NOUNS[id]))}.`,
+    `There isn’t room for ${joinWords(fixtureIds.map(id => FIXTURE_NOUNS[id]))}.`,
   showerOverBath: 'a shower over the bath',
   smallerProduct: ({name, widthMm, depthMm}) =>
     `${name} (${widthMm} × ${depthMm})`,
   smallerFits: (descriptions, isComplete) =>
-    `${isComplete ? 'Everything fits' : 'More fits'} with ${joinWords(descriptions)}.`,
+    `${isComplete ? 'Everything fits' : 'More will fit'} with ${joinWords(descriptions)}.`,
   showSmaller: 'Show these layouts',
   nothingFitsTitle: 'No layout leaves enough space',
   nothingFitsMessage:
