@@ -52,12 +52,15 @@ function invertChange(state, projectId, change) {
 }
 
 function addReturnToDraft(state, projectId, changes) {
-  const quote =
-    changes.find(change => change.type === 'quote')?.record ??
-    selectProjectRecords(state, projectId).quote;
-  return quote
-    ? [...changes, putRecord('quote', buildDraftQuote(quote))]
-    : changes;
+  const editedQuote = changes.find(change => change.type === 'quote')?.record;
+  const quote = editedQuote ?? selectProjectRecords(state, projectId).quote;
+  if (!quote) {
+    return changes;
+  }
+  return [
+    ...changes,
+    {...putRecord('quote', buildDraftQuote(quote)), isImplicit: !editedQuote},
+  ];
 }
 
 /** Turns design edits, undo and redo into record writes, and keeps the history. */

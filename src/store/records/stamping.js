@@ -68,7 +68,12 @@ function listMissingProducts(state, changes) {
   );
   return [...productIds]
     .filter(id => !changedIds.has(id))
-    .map(id => ({type: 'product', id, record: selectProductsById(state)[id]}))
+    .map(id => ({
+      type: 'product',
+      id,
+      record: selectProductsById(state)[id],
+      isImplicit: true,
+    }))
     .filter(
       change =>
         change.record &&
@@ -76,15 +81,16 @@ function listMissingProducts(state, changes) {
     );
 }
 
-/** Turns effective changes into the stamped versions that storeLocalVersions takes. */
+/**
+ * Turns effective changes into the stamped versions that storeLocalVersions takes.
+ *
+ * An `isImplicit` change only follows from an edit of another record. It gets the
+ * lowest possible stamp, so that it loses to another device's edit of its record.
+ */
 export function stampChanges(state, changes, deviceTimeMs) {
   const timeMs = Math.round(deviceTimeMs + state.sync.serverOffsetMs);
-  return [
-    // The lowest possible stamp: storing a product only because it is used must
-    // not overwrite a price that another device has set.
-    ...listMissingProducts(state, changes).map(change =>
-      stampChange(state, change, 0),
-    ),
-    ...changes.map(change => stampChange(state, change, timeMs)),
-  ];
+  return [...listMissingProducts(state, changes), ...changes].map(
+    ({isImplicit, ...change}) =>
+      stampChange(state, change, isImplicit ? 0 : timeMs),
+  );
 }

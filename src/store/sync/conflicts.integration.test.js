@@ -4,6 +4,7 @@ import {createId} from 'domain/ids';
 import {putRecord, removeRecord} from 'domain/recordChanges';
 import {markAsQuoted} from '../../../dev/testing/markAsQuoted';
 import {setUpSyncScenarios} from '../../../dev/testing/syncScenario';
+import {applyDesignEdit} from '../design/actions';
 import {writeRecords} from '../records/actions';
 import {
   selectProducts,
@@ -127,6 +128,27 @@ test('an offline edit returns a quote issued on another device to draft', async 
   await deviceA.sync();
 
   expect(deviceA.select(selectProjectStatus, projectId)).toBe('draft');
+});
+
+test('returning a quote to draft leaves the discount that another device set', async () => {
+  const {server, projectId, deviceA, deviceB, editBath, getRecords} =
+    await createScenario();
+  deviceA.dispatch(markAsQuoted(projectId));
+  await deviceA.sync();
+  await deviceB.sync();
+  deviceB.setIsOnline(false);
+  await server.advanceClock(MINUTE_MS);
+  const quote = {...getRecords(deviceA).quote, discountPct: 5};
+  deviceA.dispatch(
+    applyDesignEdit({projectId, changes: [putRecord('quote', quote)]}),
+  );
+  await deviceA.sync();
+  await server.advanceClock(MINUTE_MS);
+  editBath(deviceB, {xMm: 100});
+
+  await deviceB.reconnect();
+
+  expect(getRecords(deviceB).quote.discountPct).toBe(5);
 });
 
 describe('after the clock jumps three hours ahead offline', () => {
