@@ -31,9 +31,8 @@ export function* removeUnusedImageFiles(files, previous, saved) {
     return;
   }
   yield put(forgetImages(imageIds));
-  const paths = imageIds.map(getImagePath).filter(path => files.exists(path));
   // A file that cannot be removed only takes up space.
   yield call(() =>
-    Promise.allSettled(paths.map(async path => files.remove(path))),
+    Promise.allSettled(imageIds.map(id => files.remove(getImagePath(id)))),
   );
 }

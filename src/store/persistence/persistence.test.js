@@ -1,4 +1,5 @@
 import {setImmediate as waitForWrites} from 'node:timers/promises';
+import {createId} from 'domain/ids';
 import {putRecord, removeRecord} from 'domain/recordChanges';
 import {createProjectStore} from '../../../dev/testing/createProjectStore';
 import {launchStore, TEST_USER} from '../../../dev/testing/createSignedInStore';
@@ -165,6 +166,26 @@ test('deleting a project erases its customer details from the device at once', a
   expect(
     String(await storage.multiGet(await storage.getAllKeys())),
   ).not.toContain('Hartley');
+});
+
+test('a failing file system does not stop later writes', async () => {
+  const {store, services, projectId, editBath, restartApp} =
+    await createSavedStore();
+  const image = {id: createId(), projectId};
+  store.dispatch(writeRecords([putRecord('renderImage', image)]));
+  await waitForWrites();
+  services.files.exists = () => {
+    throw new Error('I/O error');
+  };
+  services.files.remove = () => Promise.reject(new Error('I/O error'));
+  store.dispatch(writeRecords([removeRecord('renderImage', image.id)]));
+  await waitForWrites();
+
+  editBath({xMm: 100});
+
+  expect(
+    selectProjectRecords(await restartApp(), projectId).placements,
+  ).toMatchObject([{xMm: 100}]);
 });
 
 test('signing out waits for the write of the last edit', async () => {

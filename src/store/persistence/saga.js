@@ -5,6 +5,7 @@ import {
   put,
   race,
   select,
+  spawn,
   take,
 } from 'redux-saga/effects';
 import {removeUnusedImageFiles} from '../images/cleanUp';
@@ -47,7 +48,8 @@ export function* runPersistenceSaga(userId, loadedSnapshot) {
         ]);
         continue;
       }
-      yield call(
+      // Detached, so that a fault in the file system cannot stop later writes.
+      yield spawn(
         removeUnusedImageFiles,
         files,
         savedSnapshot.records,
