@@ -1,6 +1,6 @@
 import LogOut from 'lucide-react-native/icons/log-out';
 import {useState} from 'react';
-import {View} from 'react-native';
+import {Keyboard, View} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
 import {Button} from 'common/Button/Button';
 import {ConfirmDialog} from 'common/Modal/ConfirmDialog';
@@ -37,6 +37,12 @@ export function AccountCard() {
   const user = useSelector(selectUser);
   const [isConfirming, setIsConfirming] = useState(false);
 
+  function confirmSignOut() {
+    // A number field stores its value on blur, which must precede the sign-out.
+    Keyboard.dismiss();
+    setIsConfirming(true);
+  }
+
   return (
     <SettingsCard title={texts.title} description={user?.email}>
       <View>
@@ -51,7 +57,7 @@ export function AccountCard() {
         variant="destructive"
         icon={LogOut}
         label={strings.account.signOut}
-        onPress={() => setIsConfirming(true)}
+        onPress={confirmSignOut}
       />
       <ConfirmDialog
         isVisible={isConfirming}

@@ -1,4 +1,5 @@
 import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {Keyboard} from 'react-native';
 import {ROUTES} from 'navigation/routes';
 import {setPreference} from 'store/preferences/slice';
 import {PAIRED_RANGEFINDER_KEY} from 'store/rangefinder/selectors';
@@ -93,6 +94,18 @@ test('grace shows the time left', async () => {
   expect(screen.getAllByText(/keep editing for 42 hours/)).toHaveLength(2);
 });
 
+test('the first day of grace shows the time left without a banner', async () => {
+  const {services} = await renderSettings();
+
+  services.clock.advance(1.5 * HOUR_MS);
+  await act(async () => services.appState.setIsActive(true));
+
+  expect(
+    screen.getByText(/without a connection for 70 hours/),
+  ).toBeOnTheScreen();
+  expect(screen.queryByRole('alert')).toBeNull();
+});
+
 test('a rejected change is listed with its reason, and can be discarded', async () => {
   const {store, select, editBath, getBath} = await renderSettings();
   await act(async () => {
@@ -121,6 +134,15 @@ test('signing out says that pending changes are kept', async () => {
   await pressButton('Sign out');
 
   await waitFor(() => expect(select(selectSessionPhase)).toBe('signedOut'));
+});
+
+test('signing out first ends the edit of the focused field', async () => {
+  await renderSettings();
+  const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+
+  await pressButton('Sign out');
+
+  expect(dismissKeyboard).toHaveBeenCalled();
 });
 
 test('a failed device write is shown until a retry succeeds', async () => {

@@ -7,7 +7,9 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import {View} from 'react-native';
 import {useSelector} from 'react-redux';
 import {Text} from 'common/Text/Text';
+import {needsGraceWarning} from 'domain/subscription';
 import strings from 'localization/en';
+import {selectAccess, selectSubscription} from 'store/subscription/selectors';
 import {
   selectPendingCount,
   selectRejectedCount,
@@ -27,6 +29,24 @@ const APPEARANCES = {
   synced: {Icon: CloudCheck, color: 'textSecondary'},
 };
 
+/** The time left of a grace period that AccountBanner does not announce yet. */
+function GraceTimeLeft() {
+  const access = useSelector(selectAccess);
+  const {checkResult} = useSelector(selectSubscription);
+  if (
+    access.level !== 'grace' ||
+    checkResult !== 'failed' ||
+    needsGraceWarning(access)
+  ) {
+    return null;
+  }
+  return (
+    <Text variant="caption" color="textSecondary">
+      {strings.account.subscription.graceTimeLeft(access.remainingMs)}
+    </Text>
+  );
+}
+
 /** Whether edits are saved on the device and, unless `isCompact`, how many await upload. */
 export function SyncIndicator({isCompact = false}) {
   const status = useSelector(selectSyncStatus);
@@ -38,15 +58,18 @@ export function SyncIndicator({isCompact = false}) {
     : strings.sync.detailedStatuses[status]({pendingCount, rejectedCount});
 
   return (
-    <View style={[styles.indicator, isCompact && styles.shortIndicator]}>
-      <Icon size={16} color={colors[color]} style={styles.icon} />
-      <Text
-        variant={isCompact ? 'caption' : 'label'}
-        color={color}
-        numberOfLines={2}
-        style={styles.indicatorText}>
-        {text}
-      </Text>
-    </View>
+    <>
+      <View style={[styles.indicator, isCompact && styles.shortIndicator]}>
+        <Icon size={16} color={colors[color]} style={styles.icon} />
+        <Text
+          variant={isCompact ? 'caption' : 'label'}
+          color={color}
+          numberOfLines={2}
+          style={styles.indicatorText}>
+          {text}
+        </Text>
+      </View>
+      {!isCompact && <GraceTimeLeft />}
+    </>
   );
 }
