@@ -2,6 +2,7 @@ import {getRange} from '../geometry/box';
 import {sampleFilletedPolyline} from '../geometry/polyline';
 import {createSheet, getFractions} from '../geometry/sheet';
 
+const CLOTH_PITCH_MM = 24;
 const MAT_RIB_PITCH_MM = 26;
 const MAT_RIB_HEIGHTS_MM = [6, 13, 15.5, 13];
 
@@ -11,7 +12,7 @@ const MAT_RIB_HEIGHTS_MM = [6, 13, 15.5, 13];
  */
 function createCloth(samples, width, thickness, displace) {
   const half = thickness / 2;
-  const acrossFace = getFractions(10).map(
+  const acrossFace = getFractions(Math.ceil(width / CLOTH_PITCH_MM)).map(
     fraction => (fraction - 0.5) * (width - thickness),
   );
   const crossSection = [
@@ -65,14 +66,14 @@ export function buildDrapedTowel(bar, width, length) {
   const displace = (x, point) => {
     const drop = Math.max(0, bar.y - point[1]) / length;
     const wave =
-      1.5 +
-      Math.sin(x / 31 + drop * 1.7) * 0.6 +
-      Math.sin(x / 67 - drop * 2.9 + 1) * 0.4;
+      1.1 +
+      Math.sin(x / 21 + drop * 1.3) * 0.55 +
+      Math.sin(x / 47 - drop * 2.2 + 1) * 0.45;
     const side = point[2] > bar.z ? 1 : -0.4;
     return [
-      x * -0.05 * drop + side * 5 * drop,
-      (x / width) * 12 * drop * side,
-      wave * 9 * drop * side,
+      x * -0.09 * drop + side * 5 * drop,
+      ((x / width) * 14 * side + wave * 5) * drop,
+      wave * 19 * drop ** 0.7 * side,
     ];
   };
   return {
