@@ -107,6 +107,17 @@ test('a pinch zooms the plan, and Fit the room restores it', async ({
     .toBeCloseTo(fittedBox.width, 0);
 });
 
+test('on a phone in landscape, a card is dragged sideways into the room', async ({
+  app,
+  account,
+}) => {
+  await openPlanner(app, account, ROOM);
+  await app.page.setViewportSize({width: 844, height: 390});
+  const target = await getFloorPoint(app, 0.5, 0.2);
+  await app.drag(await findCard(app, 'WC', 'Close-coupled WC'), target);
+  await expect(app.getField('From back wall')).toHaveValue('0');
+});
+
 test('a card released outside the plan adds nothing', async ({
   app,
   account,

@@ -6,7 +6,6 @@ import {PlanExportSheet} from 'components/Elevations/ExportSheet';
 import {SheetCapture} from 'components/Elevations/SheetCapture';
 import {ProjectShell} from 'components/ProjectShell/ProjectShell';
 import {findItem} from 'domain/placement/items';
-import {useLayout} from 'hooks/useLayout';
 import strings from 'localization/en';
 import {ROUTES} from 'navigation/routes';
 import {selectDesign} from 'store/design/selectors';
@@ -18,12 +17,13 @@ import {OverviewPanel} from './panels/OverviewPanel';
 import {ProductPanel} from './panels/ProductPanel';
 import {useDesignIssues} from './panels/useDesignIssues';
 import {usePlannerEdits} from './usePlannerEdits';
+import {usePlannerLayout} from './usePlannerLayout';
 import {Workspace} from './Workspace';
 
 /** The optional route parameter `placementId` selects an item when the screen opens. */
 export function PlannerScreen({navigation, route}) {
   const {projectId, placementId = null} = route.params;
-  const {hasSidePanel} = useLayout();
+  const {hasSideColumn, hasPermanentPanel} = usePlannerLayout();
   const design = useSelector(state => selectDesign(state, projectId));
   const roomName = useSelector(
     state => selectProject(state, projectId).roomName,
@@ -50,7 +50,7 @@ export function PlannerScreen({navigation, route}) {
         />
       );
     }
-    if (!hasSidePanel && !isOverviewOpen) {
+    if (!hasPermanentPanel && !isOverviewOpen) {
       return null;
     }
     return (
@@ -58,14 +58,13 @@ export function PlannerScreen({navigation, route}) {
         issues={issues}
         isSharing={isSharing}
         onShare={() => setIsSharing(true)}
-        onClose={hasSidePanel ? null : () => setIsOverviewOpen(false)}
+        onClose={hasPermanentPanel ? null : () => setIsOverviewOpen(false)}
         {...sharedProps}
       />
     );
   }
 
   const panel = renderPanel();
-  const hasSheet = !hasSidePanel && panel !== null;
   const chooseLook = () => navigation.navigate(ROUTES.LOOKS, {projectId});
 
   return (
@@ -79,10 +78,11 @@ export function PlannerScreen({navigation, route}) {
           </SheetCapture>
         )}
         <View style={styles.cover}>
-          <PanelLayout panel={panel}>
+          <PanelLayout panel={hasSideColumn ? null : panel}>
             {panel === null && (
               <PlanToolbar
                 issues={issues}
+                isFloating={hasSideColumn}
                 onOpenOverview={() => setIsOverviewOpen(true)}
                 onChooseLook={isReadOnly ? null : chooseLook}
               />
@@ -90,7 +90,8 @@ export function PlannerScreen({navigation, route}) {
             <Workspace
               selectedItem={selectedItem}
               attempt={attempt}
-              isDrawerCovered={hasSheet}
+              sidePanel={hasSideColumn ? panel : null}
+              isDrawerCovered={!hasPermanentPanel && panel !== null}
               onSuggestLayout={() =>
                 navigation.navigate(ROUTES.SUGGESTIONS, {projectId})
               }

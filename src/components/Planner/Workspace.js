@@ -4,6 +4,7 @@ import Animated, {useAnimatedRef} from 'react-native-reanimated';
 import {Notice} from 'common/Notice/Notice';
 import {getNextSelectedId} from 'domain/placement/hitTest';
 import {useLayout} from 'hooks/useLayout';
+import {colors, sizes, spacing} from 'theme';
 import {EmptyPlanPrompt} from './canvas/EmptyPlanPrompt';
 import {PlanCanvas} from './canvas/PlanCanvas';
 import {PlannerHint} from './canvas/PlannerHint';
@@ -16,23 +17,22 @@ import {useDragController} from './drag/useDragController';
 import {CatalogueDrawer} from './drawer/CatalogueDrawer';
 import {useDropActions} from './useDropActions';
 import {getRefusalMessage} from './usePlannerEdits';
+import {usePlannerLayout} from './usePlannerLayout';
 
-/** In a lower window, such as a phone on its side, the drawer is beside the canvas. */
-const MIN_STACKED_HEIGHT = 500;
-
-/** The canvas over the catalogue drawer. They share one drag, whose overlay covers both. */
+/** The canvas and the catalogue drawer. They share one drag, whose overlay covers both. */
 export function Workspace({
   design,
   selectedItem,
   attempt,
   edits,
   isReadOnly,
+  sidePanel,
   isDrawerCovered,
   onSelect,
   onSuggestLayout,
 }) {
-  const {height: windowHeight, hasSidePanel} = useLayout();
-  const isShortWindow = windowHeight < MIN_STACKED_HEIGHT;
+  const {hasSidePanel} = useLayout();
+  const {hasSideColumn} = usePlannerLayout();
   const canvasRef = useAnimatedRef();
   const [category, setCategory] = useState('bath');
   const {projectId, room, outline} = design;
@@ -63,7 +63,7 @@ export function Workspace({
   });
 
   return (
-    <View style={[styles.fill, isShortWindow && styles.row]}>
+    <View style={[styles.fill, hasSideColumn && styles.row]}>
       <Animated.View
         ref={canvasRef}
         testID="plan-canvas"
@@ -98,7 +98,7 @@ export function Workspace({
             style={canvasStyles.refusal}
           />
         )}
-        {!isReadOnly && view.isFitted && !attempt && (
+        {!isReadOnly && !hasSideColumn && view.isFitted && !attempt && (
           <PlannerHint
             design={design}
             selectedItem={selectedItem}
@@ -114,12 +114,13 @@ export function Workspace({
           canvasRef={canvasRef}
           hasSelection={selectedItem !== null}
           isCovered={isDrawerCovered}
-          isBesideCanvas={isShortWindow}
+          isBesideCanvas={hasSideColumn}
           onChangeCategory={setCategory}
           onAdd={dropActions.addPlacement}
           onTile={dropActions.tileSurfaces}
         />
       )}
+      {sidePanel && <View style={styles.sidePanel}>{sidePanel}</View>}
       <DragOverlay design={design} viewport={view.viewport} drag={drag} />
     </View>
   );
@@ -128,4 +129,9 @@ export function Workspace({
 const styles = StyleSheet.create({
   fill: {flex: 1},
   row: {flexDirection: 'row'},
+  sidePanel: {
+    width: sizes.panel,
+    paddingTop: spacing.sm,
+    backgroundColor: colors.surface,
+  },
 });

@@ -27,7 +27,7 @@ export default {
   chooseLookDetail: 'Tiles, paint and finishes in one tap',
   formatShareTitle: roomName => `${roomName} · Plan`,
   emptyTitle: 'The room is ready to furnish',
-  emptyMessage: 'Or drag in products from below.',
+  emptyMessage: 'Or drag products into the room.',
   emptyReadOnly: 'Nothing has been placed in this room.',
 
   hints: {

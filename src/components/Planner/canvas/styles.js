@@ -39,6 +39,12 @@ export const styles = StyleSheet.create({
     paddingTop: spacing.md,
     paddingHorizontal: spacing.lg,
   },
+  floatingButton: {
+    position: 'absolute',
+    zIndex: 1,
+    left: spacing.sm,
+    top: spacing.sm,
+  },
   refusal: {
     position: 'absolute',
     left: spacing.lg,

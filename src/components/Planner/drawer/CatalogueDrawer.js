@@ -24,6 +24,19 @@ function getCardLayout(_entries, index) {
   return {length: CARD_PITCH, offset: LIST_PADDING + CARD_PITCH * index, index};
 }
 
+const ROW_LIST_PROPS = {
+  horizontal: true,
+  getItemLayout: getCardLayout,
+  showsHorizontalScrollIndicator: false,
+  style: styles.list,
+  contentContainerStyle: styles.listContent,
+};
+const GRID_LIST_PROPS = {
+  numColumns: 2,
+  style: styles.fill,
+  contentContainerStyle: styles.gridContent,
+};
+
 function findObstaclePresets(query) {
   return OBSTACLE_PRESETS.filter(preset =>
     strings.planner.obstacles[preset.id]
@@ -45,7 +58,7 @@ function useDrawerEntries(category, query) {
   return category === 'obstacle' ? OBSTACLE_PRESETS : products;
 }
 
-/** Category chips or a search field, over a row of cards to tap or drag into the room. */
+/** Category chips or a search field, over a list of cards to tap or drag into the room. */
 export const CatalogueDrawer = memo(function CatalogueDrawerView({
   roomDesign,
   category,
@@ -74,7 +87,7 @@ export const CatalogueDrawer = memo(function CatalogueDrawerView({
   useBackButton(closeSearch, query !== null && !isHidden);
 
   function renderCard({item: entry}) {
-    const dragProps = {drag, canvasRef};
+    const dragProps = {drag, canvasRef, isBesideCanvas};
     if (OBSTACLE_PRESETS.includes(entry)) {
       return (
         <ObstacleCard
@@ -148,17 +161,13 @@ export const CatalogueDrawer = memo(function CatalogueDrawerView({
         </View>
       ) : (
         <FlatList
-          key={query || category}
-          horizontal
+          key={[query || category, isBesideCanvas].join()}
           data={entries}
           renderItem={renderCard}
-          getItemLayout={getCardLayout}
           initialNumToRender={7}
           windowSize={5}
           keyboardShouldPersistTaps="always"
-          showsHorizontalScrollIndicator={false}
-          style={styles.list}
-          contentContainerStyle={styles.listContent}
+          {...(isBesideCanvas ? GRID_LIST_PROPS : ROW_LIST_PROPS)}
         />
       )}
       {tileMenu && (

@@ -9,13 +9,14 @@ import {scheduleOnRN} from 'react-native-worklets';
 import {opacities} from 'theme';
 import {styles} from './styles';
 
+// Below the distance at which a native list starts to scroll: 8 on Android, 10 on iOS.
 const LIFT_DISTANCE_PX = 6;
 const SCROLL_DISTANCE_PX = 20;
 const HOLD_DURATION_MS = 400;
 
 /**
- * Lets a drawer card be tapped, or dragged onto the canvas: upwards at once, or in any
- * direction after a hold. A sideways swipe scrolls the drawer. Pass `item` or `tileProductId`.
+ * Lets a drawer card be tapped, or dragged onto the canvas: towards it at once, or in any
+ * direction after a hold. A swipe along the drawer scrolls it. Pass `item` or `tileProductId`.
  */
 export function DraggableCard({
   testID,
@@ -23,6 +24,7 @@ export function DraggableCard({
   tileProductId = null,
   drag,
   canvasRef,
+  isBesideCanvas,
   onTap,
   children,
 }) {
@@ -64,10 +66,10 @@ export function DraggableCard({
         .onStart(startDrag)
         .onUpdate(followPointer)
         .onEnd(finishDrag);
-    const lift = createPan()
-      .withTestId(`${testID}-lift`)
-      .activeOffsetY(-LIFT_DISTANCE_PX)
-      .failOffsetX([-SCROLL_DISTANCE_PX, SCROLL_DISTANCE_PX]);
+    const scrollRange = [-SCROLL_DISTANCE_PX, SCROLL_DISTANCE_PX];
+    const lift = isBesideCanvas
+      ? createPan().activeOffsetX(-LIFT_DISTANCE_PX).failOffsetY(scrollRange)
+      : createPan().activeOffsetY(-LIFT_DISTANCE_PX).failOffsetX(scrollRange);
     const hold = createPan().activateAfterLongPress(HOLD_DURATION_MS);
     const tap = Gesture.Tap()
       .withTestId(`${testID}-tap`)
@@ -86,13 +88,14 @@ export function DraggableCard({
         'worklet';
         isPressed.set(false);
       });
-    return Gesture.Race(lift, hold, tap);
+    return Gesture.Race(lift.withTestId(`${testID}-lift`), hold, tap);
   }, [
     testID,
     item,
     tileProductId,
     drag,
     canvasRef,
+    isBesideCanvas,
     onTap,
     isPressed,
     canvasBox,
@@ -104,7 +107,9 @@ export function DraggableCard({
   }));
 
   return (
-    <GestureDetector gesture={gesture} touchAction="pan-x">
+    <GestureDetector
+      gesture={gesture}
+      touchAction={isBesideCanvas ? 'pan-y' : 'pan-x'}>
       <Animated.View collapsable={false} style={[styles.card, pressedStyle]}>
         {children}
       </Animated.View>
