@@ -68,6 +68,8 @@ export function OverviewPanel({
   const {projectId, items, outline} = design;
   const hasItems = items.length > 0;
   const hasIssues = issues.conflicts.length + issues.warnings.length > 0;
+  // A panel that was opened to check the issues has room only for them.
+  const hasNextStep = !isReadOnly && !(onClose && hasIssues);
   const openView = routeName => switchView(routeName, {projectId});
 
   return (
@@ -84,7 +86,7 @@ export function OverviewPanel({
           onPress={onShare}
         />
       }>
-      {!isReadOnly && (
+      {hasNextStep && (
         <NextStepCard
           step={getNextStep(design, issues)}
           onOpenView={openView}

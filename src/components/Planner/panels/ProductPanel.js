@@ -143,22 +143,6 @@ export function ProductPanel({
         attempt={attempt}
         isReadOnly={isReadOnly}
       />
-      <IssueList
-        design={design}
-        issues={filterIssues(
-          issues,
-          getFamily(design.items, getRootItem(design.items, item)),
-        )}
-        edits={edits}
-        isReadOnly={isReadOnly}
-      />
-      {isSpecialSize(item) && (
-        <Notice
-          message={text.specialSize(product)}
-          actionLabel={isReadOnly ? null : text.resetSize}
-          onAction={() => runEdit(resetItemSize)}
-        />
-      )}
       <SegmentedControl
         label={text.rotation}
         options={ROTATION_OPTIONS}
@@ -173,6 +157,22 @@ export function ProductPanel({
           value={item.finish}
           disabled={isReadOnly}
           onChange={finish => runEdit(setFinish, finish)}
+        />
+      )}
+      <IssueList
+        design={design}
+        issues={filterIssues(
+          issues,
+          getFamily(design.items, getRootItem(design.items, item)),
+        )}
+        edits={edits}
+        isReadOnly={isReadOnly}
+      />
+      {isSpecialSize(item) && (
+        <Notice
+          message={text.specialSize(product)}
+          actionLabel={isReadOnly ? null : text.resetSize}
+          onAction={() => runEdit(resetItemSize)}
         />
       )}
       {product && !isReadOnly && (
