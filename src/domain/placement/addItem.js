@@ -1,8 +1,9 @@
-/** Edits that add items at the best free position. Each returns a proposal; see proposals.js. */
+/** Edits that put items at the best free position. Each returns a proposal; see proposals.js. */
 import {createId} from 'domain/ids';
 import {findAnchors, getBackCentre} from './anchors';
 import {getChildren, getFamily, updateFamily} from './family';
 import {createItem, findItem, updateItem} from './items';
+import {proposeFamily} from './moveEdits';
 import {listFloorPositions, rankWallPositions} from './positionSearch';
 import {createRefusal, proposeItems} from './proposals';
 import {attachItem, canAttach} from './slots';
@@ -96,6 +97,26 @@ export function addItem(design, item, preferredParentId = null) {
 
 export function addProduct(design, product, preferredParentId = null) {
   return addItem(design, createItem(design, product), preferredParentId);
+}
+
+export function canDetach(item) {
+  return item.parentId !== null && !needsParent(item);
+}
+
+/** Takes a child off its parent, and moves it with its descendants to the nearest free position. */
+export function detachItem(design, itemId) {
+  const item = findItem(design.items, itemId);
+  const detachedItem = updateItem(
+    item,
+    {parentPlacementId: null, mountingHeightMm: item.shape.mountingHeightMm},
+    design.outline,
+  );
+  return (
+    findAcceptedProposal(
+      rankWallPositions(design, detachedItem, [getBackCentre(item)]),
+      position => proposeFamily(design, item, position),
+    ) ?? createRefusal('noSpace', item)
+  );
 }
 
 /** Adds a copy of the item and its descendants, as near to it as possible. */

@@ -1,6 +1,7 @@
 import {
   OUT_OF_SQUARE,
   addShapes,
+  applyProposal,
   buildGenericDesign,
   getGenericProduct,
 } from '../../../dev/testing/placementSupport';
@@ -10,8 +11,11 @@ import {
   addItem,
   addProduct,
   createObstacle,
+  detachItem,
   duplicateItem,
 } from './addItem';
+import {findDesignConflicts} from './conflicts';
+import {getChildOffset} from './moveEdits';
 import {findLayoutWarnings} from './warnings';
 
 const OPENINGS = [
@@ -113,4 +117,31 @@ test('a duplicate has copies of the children, attached to the copy', () => {
   const [vanity, basin, tap] = duplicateItem(design, design.items[0].id).items;
   expect([basin.parentId, tap.parentId]).toEqual([vanity.id, basin.id]);
   expect(design.items.map(item => item.id)).not.toContain(vanity.id);
+});
+
+describe('detaching a basin from its vanity', () => {
+  const design = addShapes(buildGenericDesign(), [
+    'vanityWallHung',
+    'basinCountertop',
+    'tapBasinMixer',
+  ]);
+  const nextDesign = applyProposal(
+    design,
+    detachItem(design, design.items[1].id),
+  );
+  const [, basin, tap] = nextDesign.items;
+
+  test('leaves it without a parent', () => {
+    expect(basin.parentId).toBeNull();
+  });
+
+  test('moves it clear of the vanity', () => {
+    expect(findDesignConflicts(nextDesign)).toEqual([]);
+  });
+
+  test('takes its tap along', () => {
+    expect(getChildOffset(basin, tap)).toBe(
+      getChildOffset(design.items[1], design.items[2]),
+    );
+  });
 });

@@ -82,6 +82,7 @@ export default {
     swap: 'Swap',
     swapLabel: 'Swap product',
     swapTitle: item => `Swap the ${NOUNS[item]}`,
+    detach: parent => `Separate from the ${NOUNS[parent]}`,
     specialSize: ({widthMm, depthMm, heightMm}) =>
       `Ordered as a special size. The standard size is ${widthMm} × ${depthMm} × ${heightMm}.`,
     resetSize: 'Use the standard size',

@@ -2,6 +2,7 @@ import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import Copy from 'lucide-react-native/icons/copy';
 import FlipHorizontal2 from 'lucide-react-native/icons/flip-horizontal-2';
 import Trash2 from 'lucide-react-native/icons/trash-2';
+import Unlink from 'lucide-react-native/icons/unlink';
 import {useState} from 'react';
 import {Button} from 'common/Button/Button';
 import {ChipRow} from 'common/Chip/ChipRow';
@@ -12,7 +13,7 @@ import {SegmentedControl} from 'common/SegmentedControl/SegmentedControl';
 import {SwatchPicker} from 'common/SwatchPicker/SwatchPicker';
 import {ProductPicker} from 'components/ProductCard/ProductPicker';
 import {FINISHES, getFinishIds} from 'domain/catalogue/finishes';
-import {duplicateItem} from 'domain/placement/addItem';
+import {canDetach, detachItem, duplicateItem} from 'domain/placement/addItem';
 import {getFamily, getRootItem} from 'domain/placement/family';
 import {findStackedItems} from 'domain/placement/hitTest';
 import {
@@ -21,7 +22,7 @@ import {
   setFinish,
   swapProduct,
 } from 'domain/placement/itemEdits';
-import {isSpecialSize} from 'domain/placement/items';
+import {findItem, isSpecialSize} from 'domain/placement/items';
 import {mirrorItem, setRotation} from 'domain/placement/moveEdits';
 import {useFormatMoney} from 'hooks/useFormatMoney';
 import {useServices} from 'hooks/useServices';
@@ -67,6 +68,7 @@ export function ProductPanel({
   const {id, product} = item;
   const subtitle = useSubtitle(product);
   const stackedItems = findStackedItems(design.items, item);
+  const parent = findItem(design.items, item.parentId);
   const finishOptions = getFinishOptions(item.shape);
   const runEdit = (edit, ...editArguments) =>
     edits.commitEdit(currentDesign =>
@@ -193,6 +195,14 @@ export function ProductPanel({
               onPress={() => setIsPickerVisible(true)}
             />
           </FieldRow>
+          {parent && canDetach(item) && (
+            <Button
+              variant="secondary"
+              icon={Unlink}
+              label={text.detach(parent.category)}
+              onPress={() => runEdit(detachItem)}
+            />
+          )}
           <ProductPicker
             isVisible={isPickerVisible}
             title={text.swapTitle(item.category)}
