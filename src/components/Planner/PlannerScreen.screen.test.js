@@ -180,6 +180,28 @@ test('a warning offers its remedy', async () => {
   expect(getDesign().openings[0].swing).toBe('outwards');
 });
 
+describe('a door that swings over the space in front of a WC', () => {
+  const SPEC = {
+    openings: [{type: 'door', wall: 2, offsetMm: 738}],
+    items: [{...WC, offsetMm: 1100}],
+  };
+
+  test('can be opened outwards from the panel of the WC', async () => {
+    const {getDesign} = await renderPlanner(SPEC, {
+      selectedShapeId: 'wcCloseCoupled',
+    });
+    await pressButton('Open it outwards');
+    expect(getDesign().openings[0].swing).toBe('outwards');
+  });
+
+  test('passes the design check', async () => {
+    await renderPlanner(SPEC);
+    expect(
+      screen.getByText('Everything fits, with room to use it.'),
+    ).toBeVisible();
+  });
+});
+
 test('sharing sends an image of the plan', async () => {
   const {services} = await renderPlanner({items: [BATH]});
   await pressButton('Share the plan');

@@ -24,6 +24,10 @@ function isResolved(warning, warnings, nextDesign) {
   );
 }
 
+export function openDoorOutwards(door) {
+  return {changes: [putRecord('opening', {...door, swing: 'outwards'})]};
+}
+
 function findDoorRemedy(design, warning) {
   const door = design.openings.find(
     opening => opening.id === warning.openingId,
@@ -37,10 +41,7 @@ function findDoorRemedy(design, warning) {
   );
   return isResolved(warning, findLayoutWarnings(design), {...design, openings})
     ? {type: 'swapHinge', changes: [putRecord('opening', rehungDoor)]}
-    : {
-        type: 'openOutwards',
-        changes: [putRecord('opening', {...door, swing: 'outwards'})],
-      };
+    : {type: 'openOutwards', ...openDoorOutwards(door)};
 }
 
 function findMoveRemedy(design, warning, itemId) {

@@ -110,7 +110,24 @@ function findClearanceWarnings(design) {
   });
 }
 
-export function needsTap(item) {
+/**
+ * Returns a door that swings over the clearance zone of a WC, or null. Most small
+ * bathrooms have one, so it is not among the design warnings.
+ */
+export function findDoorOverWcZone(item, design) {
+  if (item.category !== 'wc') {
+    return null;
+  }
+  const {polygon} = getClearanceZone(item, design);
+  return (
+    design.openings.find(opening => {
+      const swingPolygon = getDoorSwingPolygon(opening, design.outline);
+      return swingPolygon && doConvexPolygonsOverlap(polygon, swingPolygon);
+    }) ?? null
+  );
+}
+
+function needsTap(item) {
   return (
     item.category === 'basin' || item.category === 'bath' || item.shape.hasBasin
   );

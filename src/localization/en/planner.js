@@ -83,6 +83,7 @@ export default {
     swapLabel: 'Swap product',
     swapTitle: item => `Swap the ${NOUNS[item]}`,
     detach: parent => `Separate from the ${NOUNS[parent]}`,
+    doorOverWcZone: 'The door swings into the space in front of the WC.',
     specialSize: ({widthMm, depthMm, heightMm}) =>
       `Ordered as a special size. The standard size is ${widthMm} × ${depthMm} × ${heightMm}.`,
     resetSize: 'Use the standard size',

@@ -28,6 +28,7 @@ import {useFormatMoney} from 'hooks/useFormatMoney';
 import {useServices} from 'hooks/useServices';
 import strings from 'localization/en';
 import {DimensionFields} from './DimensionFields';
+import {DoorSwingNotice} from './DoorSwingNotice';
 import {IssueList} from './IssueList';
 import {filterIssues} from './useDesignIssues';
 
@@ -69,6 +70,10 @@ export function ProductPanel({
   const subtitle = useSubtitle(product);
   const stackedItems = findStackedItems(design.items, item);
   const parent = findItem(design.items, item.parentId);
+  const familyIssues = filterIssues(
+    issues,
+    getFamily(design.items, getRootItem(design.items, item)),
+  );
   const finishOptions = getFinishOptions(item.shape);
   const runEdit = (edit, ...editArguments) =>
     edits.commitEdit(currentDesign =>
@@ -163,13 +168,18 @@ export function ProductPanel({
       )}
       <IssueList
         design={design}
-        issues={filterIssues(
-          issues,
-          getFamily(design.items, getRootItem(design.items, item)),
-        )}
+        issues={familyIssues}
         edits={edits}
         isReadOnly={isReadOnly}
       />
+      {familyIssues.warnings.length === 0 && (
+        <DoorSwingNotice
+          design={design}
+          item={item}
+          edits={edits}
+          isReadOnly={isReadOnly}
+        />
+      )}
       {isSpecialSize(item) && (
         <Notice
           message={text.specialSize(product)}
