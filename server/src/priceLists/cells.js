@@ -1,6 +1,7 @@
 /**
  * A cell is trimmed text, or a number from a workbook. A row is
- * `{rowNumber, cells}`, where `cells` has no trailing empty cell.
+ * `{rowNumber, cells, valueCount}`, where `cells` has no trailing empty cell
+ * and `valueCount` counts those too.
  */
 
 // Well over every field's limit. It bounds the time that a pattern spends on a cell.
@@ -28,11 +29,13 @@ function cleanCell(value) {
   return /^="(.*)"$/.exec(text)?.[1] ?? text;
 }
 
-/** @returns {{rowNumber: number, cells: (string | number)[]} | null} Null for an empty row. */
+/** @returns {object | null} Null for an empty row. */
 export function createRow(rowNumber, values) {
   const cells = values.map(cleanCell);
   cells.length = cells.findLastIndex(cell => cell !== '') + 1;
-  return cells.length > 0 ? {rowNumber, cells} : null;
+  return cells.length > 0
+    ? {rowNumber, cells, valueCount: values.length}
+    : null;
 }
 
 /** Lower-case words without accents or punctuation: "Price/m² (£)" becomes "price m2". */

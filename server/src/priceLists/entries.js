@@ -1,7 +1,12 @@
 import {getLabelCategories} from './categories.js';
 import {RowError} from './cells.js';
 import {SIZE_FIELDS} from './layout.js';
-import {parsePrice, parsePriceUnit} from './prices.js';
+import {
+  detectCurrency,
+  findCellUnit,
+  parsePrice,
+  parsePriceUnit,
+} from './prices.js';
 
 // The limits of `Product` in openapi.yaml.
 const MAXIMUM_TEXT_LENGTHS = {code: 60, name: 200, supplier: 120};
@@ -10,16 +15,11 @@ const MAXIMUM_TILES_PER_BOX = 10_000;
 // A spreadsheet turns a long number into 5.01E+12, and a code such as 10-12 into a date.
 const DAMAGED_CODE = /^\d([.,]\d+)?e\+\d+$|^\d{4}-\d\d-\d\dT[\d:.]+Z$/i;
 
+const PRICE_PER_QUANTITY = /\bper (10+|hundred|thousand|dozen)\b/i;
+
 /** Products match on supplier and code, in any letter case. */
 export function getProductKey({supplier, code}) {
   return `${supplier.trim()}\n${code.trim()}`.toLowerCase();
-}
-
-export function isRepeatedHeader({cells}, {headings}) {
-  return (
-    cells.length === headings.length &&
-    cells.every((cell, index) => cell === headings[index])
-  );
 }
 
 /** @returns {string | null} The text of a row such as "BATHS", which heads the rows below it. */
@@ -32,11 +32,11 @@ export function getSectionLabel({cells}) {
     : null;
 }
 
-function readIdentity(row, layout) {
+function readIdentity(row, table) {
   const identity = {
-    code: String(layout.getCell(row, 'code')),
-    name: String(layout.getCell(row, 'name')),
-    supplier: String(layout.getCell(row, 'supplier')) || layout.supplier.trim(),
+    code: String(table.getCell(row, 'code')),
+    name: String(table.getCell(row, 'name')),
+    supplier: String(table.getCell(row, 'supplier')) || table.supplier.trim(),
   };
   if (identity.code === '') {
     throw new RowError('missingCode');
@@ -70,22 +70,37 @@ export function parseTilesPerBox(cell) {
   return tilesPerBox;
 }
 
+/** Refuses a price that the options and the file's currency would misdescribe. */
+function checkPriceMeaning(priceCell, table) {
+  if (PRICE_PER_QUANTITY.test(table.priceHeading)) {
+    throw new RowError('invalidUnit', table.priceHeading);
+  }
+  const currency = detectCurrency([priceCell, table.priceHeading]);
+  if (
+    table.hasOtherPriceKind ||
+    (currency && table.fileCurrency && currency !== table.fileCurrency)
+  ) {
+    throw new RowError('invalidPrice', `${table.priceHeading}: ${priceCell}`);
+  }
+}
+
 /**
  * Reads what a row says, before it is matched with the catalogue.
  *
  * @throws {RowError}
  */
-export function readEntry(row, layout, sectionLabel) {
-  const getCell = field => layout.getCell(row, field);
-  // An unquoted delimiter, as in 329,00, shifts every later cell.
-  if (row.cells.length > layout.expectedCellCount) {
+export function readEntry(row, table, sectionLabel) {
+  const getCell = field => table.getCell(row, field);
+  if (table.isShifted(row)) {
     throw new RowError('extraCells', row.cells.at(-1));
   }
-  const {code, name, supplier} = readIdentity(row, layout);
+  const {code, name, supplier} = readIdentity(row, table);
+  checkPriceMeaning(getCell('price'), table);
   // "Price per m²" describes the price, whatever unit the product is sold in.
-  const priceUnit = layout.headingPriceUnit ?? parsePriceUnit(getCell('unit'));
+  const priceUnit = table.headingPriceUnit ?? parsePriceUnit(getCell('unit'));
   const tilesPerBoxCell = getCell('tilesPerBox');
   return {
+    table,
     rowNumber: row.rowNumber,
     code,
     name,
@@ -93,12 +108,13 @@ export function readEntry(row, layout, sectionLabel) {
     label: String(getCell('category')),
     sectionLabel,
     priceCell: getCell('price'),
-    price: parsePrice(getCell('price'), layout.decimalSeparator),
-    cost: parsePrice(getCell('costPrice'), layout.decimalSeparator),
+    price: parsePrice(getCell('price'), table.decimalSeparator),
+    cost: parsePrice(getCell('costPrice'), table.decimalSeparator),
     priceUnit,
+    cellUnit: findCellUnit(getCell('unit')),
     tilesPerBoxCell,
     hasTileColumns:
-      priceUnit === 'm²' || (layout.hasTileHeading && tilesPerBoxCell !== ''),
+      priceUnit === 'm²' || (table.hasTileHeading && tilesPerBoxCell !== ''),
     sizeCells: Object.fromEntries(
       SIZE_FIELDS.map(field => [field, getCell(field)]),
     ),

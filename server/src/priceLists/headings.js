@@ -2,7 +2,11 @@ import {toWords} from './cells.js';
 import {HEADER_SEARCH_ROW_COUNT} from './limits.js';
 
 const INCLUDES_TAX =
-  /\b(inc|incl|including|with) (vat|tax|gst)\b|\b(incvat|gross|brutto)\b/;
+  /\b(inc|incl|inkl|includes?|including|inclusive|with)( of)?( \d+){0,2} (vat|tax|gst|mwst)\b|\b(vat|tax|gst) (inc|incl|included|inclusive)\b|\b(incvat|ttc|brutto)\b/;
+const EXCLUDES_TAX =
+  /\b(ex|exc|excl|exclu[a-z]+|not inclu[a-z]+|without|plus)( of)?( \d+){0,2} (vat|tax|gst)\b|\b(vat|tax|gst) (exc|excl|exclu[a-z]+|not)\b/;
+const IS_TAX = /\b(vat|tax|gst)\b/;
+const IS_GROSS = /\bgross\b/;
 const IS_COST =
   /\b(cost|trade|buy|buying|purchase|wholesale|dealer|nett|net cost|your price)\b/;
 const IS_PRICE =
@@ -66,7 +70,13 @@ const RULES = [
       /^(units?|uom|u m|unit of (measure|sale)|(price|sales|selling) unit|(price |priced |sold )?per|sold by)$/,
     ),
   ],
-  ['price', words => isSellingPrice(words) && !INCLUDES_TAX.test(words)],
+  [
+    'price',
+    words =>
+      isSellingPrice(words) &&
+      !INCLUDES_TAX.test(words) &&
+      !IS_GROSS.test(words),
+  ],
   ['price', isSellingPrice],
   ['price', isCostPrice],
   ['costPrice', isCostPrice],
@@ -83,11 +93,15 @@ const RULES = [
       matchesDimension('length|l')(words) &&
       !headings.some(matchesDimension('depth|d|projection')),
   ],
+  // Beside a depth, the length takes the size field; see readMeasurements.
+  ['size', matchesDimension('length|l')],
   ['width', matchesDimension('width|w|breite')],
   ['depth', matchesDimension('depth|d|projection|tiefe')],
   ['depth', matchesDimension('width|w|thickness')],
   ['height', matchesDimension('height|h|hohe')],
 ];
+
+export const REQUIRED_FIELDS = ['code', 'name', 'price'];
 
 /** @returns {Record<string, number>} The column index of each recognised field. */
 export function detectColumns(headingCells) {
@@ -109,15 +123,24 @@ export function detectColumns(headingCells) {
   return columns;
 }
 
+export function hasRequiredFields(columns) {
+  return REQUIRED_FIELDS.every(field => field in columns);
+}
+
 /**
- * Finds the leading row that names the most fields, and at least two.
+ * Finds the first row that names the required fields, or else the leading row
+ * that names the most fields, and at least two.
  *
  * @returns {{row: object | null, fieldCount: number}}
  */
 export function findHeaderRow(rows) {
   let best = {row: null, fieldCount: 1};
   for (const row of rows.slice(0, HEADER_SEARCH_ROW_COUNT)) {
-    const fieldCount = Object.keys(detectColumns(row.cells)).length;
+    const columns = detectColumns(row.cells);
+    const fieldCount = Object.keys(columns).length;
+    if (hasRequiredFields(columns)) {
+      return {row, fieldCount};
+    }
     if (fieldCount > best.fieldCount) {
       best = {row, fieldCount};
     }
@@ -125,8 +148,21 @@ export function findHeaderRow(rows) {
   return best;
 }
 
-export function isTaxInclusiveHeading(heading) {
-  return INCLUDES_TAX.test(toWords(heading));
+/**
+ * Says whether a heading or a title describes prices with tax. "Gross" does only
+ * beside a tax column: in a merchant's list it is the price before discount.
+ *
+ * @returns {boolean | null} Null when `text` does not say.
+ */
+export function detectIncludedTax(text, headings) {
+  const words = toWords(text);
+  if (EXCLUDES_TAX.test(words)) {
+    return false;
+  }
+  const isGrossWithTax =
+    IS_GROSS.test(words) &&
+    headings.some(heading => IS_TAX.test(toWords(heading)));
+  return INCLUDES_TAX.test(words) || isGrossWithTax || null;
 }
 
 export function isCostHeading(heading) {

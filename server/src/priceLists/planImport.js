@@ -1,15 +1,10 @@
 import {createShapeChooser} from './categories.js';
 import {RowError, RowQuestion} from './cells.js';
-import {
-  getProductKey,
-  getSectionLabel,
-  isRepeatedHeader,
-  readEntry,
-} from './entries.js';
+import {getProductKey, getSectionLabel, readEntry} from './entries.js';
+import {REQUIRED_FIELDS} from './headings.js';
 import {resolveLayout} from './layout.js';
 import {buildProduct} from './products.js';
 
-const REQUIRED_FIELDS = ['code', 'name', 'price'];
 const UPDATED_FIELDS = ['unitPrice', 'costPrice', 'unit', 'tilesPerBox'];
 const MAXIMUM_RELATED_ROW_COUNT = 20;
 const MAXIMUM_TEXT_LENGTH = 200;
@@ -54,20 +49,23 @@ function tryRow(plan, source, operation) {
   }
 }
 
-function readEntries(plan, layout) {
+function readEntries(plan, tables) {
   const entries = [];
   let sectionLabel = '';
-  for (const row of layout.rows) {
-    const rowLabel = getSectionLabel(row);
-    sectionLabel = rowLabel ?? sectionLabel;
-    if (rowLabel === null && !isRepeatedHeader(row, layout)) {
+  for (const table of tables) {
+    for (const row of table.rows) {
+      const rowLabel = getSectionLabel(row);
+      if (rowLabel !== null) {
+        sectionLabel = rowLabel;
+        continue;
+      }
       const source = {
         rowNumber: row.rowNumber,
-        code: layout.getCell(row, 'code'),
-        name: layout.getCell(row, 'name'),
+        code: table.getCell(row, 'code'),
+        name: table.getCell(row, 'name'),
       };
       entries.push(
-        tryRow(plan, source, () => readEntry(row, layout, sectionLabel)),
+        tryRow(plan, source, () => readEntry(row, table, sectionLabel)),
       );
     }
   }
@@ -142,7 +140,7 @@ export function planImport(
   const layout = resolveLayout(sheets, options);
   const plan = {
     layout,
-    questions: listOptionQuestions(layout),
+    questions: listOptionQuestions(layout.options),
     added: [],
     updated: [],
     unchanged: [],
@@ -150,7 +148,7 @@ export function planImport(
   };
   const hasColumns = !plan.questions.some(({option}) => option === 'columns');
   const entries = hasColumns
-    ? removeDuplicates(plan, readEntries(plan, layout))
+    ? removeDuplicates(plan, readEntries(plan, layout.tables))
     : [];
 
   const chooseShape = createShapeChooser(shapes);
@@ -161,7 +159,7 @@ export function planImport(
       getProductKey(entry),
     ) ?? [null]) {
       const result = tryRow(plan, entry, () =>
-        buildProduct(entry, existingProduct, layout, chooseShape),
+        buildProduct(entry, existingProduct, chooseShape),
       );
       if (result) {
         plan[getAction(result.product, existingProduct)].push({

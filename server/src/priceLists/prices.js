@@ -13,15 +13,18 @@ const NO_PRICE_WORDS =
 const UNIT_PATTERNS = [
   ['m²', /\b(m ?2|sq ?m|sq (mtr|metre|meter)s?|square (metre|meter)s?|qm)\b/],
   ['box', /\b(box|boxes|bx|pack|pk|carton|ctn)\b/],
-  ['each', /\b(each|ea|pcs?|pce|pieces?|per (tile|unit|item))\b/],
+  ['each', /\b(each|ea|pcs?|pce|pieces?|per tile)\b/],
 ];
+// The contents of a box, as in "Box (1.44 m²)" or "8 pcs/box".
+const BOX_CONTENTS =
+  /\b(\d+[.,]\d+|[2-9]|\d{2,}) ?(m ?[2²]|sq ?m|pcs?|pieces?)(?![a-z])/gi;
 const OTHER_WORDS_FOR_EACH =
   /^(1|units?|items?|no|nr|stk|tile|set|pair|pr|kit|bag|tub|tube|roll|sheet)$/;
 
 // [pattern, grouping character]: numbers with a decimal point, then with a decimal comma.
 const NUMBER_FORMS = [
   [
-    /^(\d+\.?|\d*\.\d+)(e[+-]?\d\d?)?$|^\d{1,3}(,\d{2,3})*,\d{3}(\.\d+)?$/i,
+    /^(\d+\.?|\d*\.\d+)(e[+-]?\d\d?)?$|^[1-9]\d{0,2}(,\d{2,3})*,\d{3}(\.\d+)?$/i,
     ',',
   ],
   [/^\d*,\d+$|^\d{1,3}(\.\d{3})+(,\d+)?$/, '.'],
@@ -79,20 +82,29 @@ export function roundPrice(price) {
   return price?.round(2, Big.roundHalfUp).toNumber() ?? null;
 }
 
-/** @returns {'each' | 'm²' | 'box' | null} The unit that a heading such as "Price per m²" names. */
-export function findPriceUnit(text) {
-  const words = toWords(text);
-  return UNIT_PATTERNS.find(([, pattern]) => pattern.test(words))?.[0] ?? null;
+/** @returns {'each' | 'm²' | 'box' | null} Null unless `text` names exactly one unit. */
+function findPriceUnit(text) {
+  const words = toWords(String(text).replace(BOX_CONTENTS, ''));
+  const matches = UNIT_PATTERNS.filter(([, pattern]) => pattern.test(words));
+  return matches.length === 1 ? matches[0][0] : null;
+}
+
+/** Beside a unit column, "Price each" is the price of whichever unit the row names. */
+export function findHeadingUnit(heading, hasUnitColumn) {
+  return findPriceUnit(
+    hasUnitColumn ? String(heading).replace(/\b(each|ea)\b/i, '') : heading,
+  );
+}
+
+export function findCellUnit(cell) {
+  const words = toWords(cell).replace(/^per /, '');
+  return OTHER_WORDS_FOR_EACH.test(words) ? 'each' : findPriceUnit(cell);
 }
 
 /** @returns {'each' | 'm²' | 'box' | null} Null for an empty cell. */
 export function parsePriceUnit(cell) {
-  if (cell === '') {
-    return null;
-  }
-  const words = toWords(cell).replace(/^per /, '');
-  const unit = OTHER_WORDS_FOR_EACH.test(words) ? 'each' : findPriceUnit(words);
-  if (!unit) {
+  const unit = findCellUnit(cell);
+  if (!unit && cell !== '') {
     throw new RowError('invalidUnit', cell);
   }
   return unit;

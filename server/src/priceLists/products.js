@@ -11,15 +11,15 @@ const SQUARE_MILLIMETRES_PER_SQUARE_METRE = 1_000_000;
 const toFactor = percentage => Big(percentage).div(100).plus(1);
 
 /** A new product, without its prices. Dimensions that the row lacks come from its generic shape. */
-function createProduct(entry, layout, chooseShape, notes) {
-  const inferredCategory = inferCategory(entry, layout.categoriesByLabel);
+function createProduct(entry, chooseShape, notes) {
+  const inferredCategory = inferCategory(entry, entry.table.categoriesByLabel);
   const category = inferredCategory ?? 'accessory';
   if (!inferredCategory) {
     notes.push('defaultCategory');
   }
 
   const shape = chooseShape(category, entry.name);
-  const measurements = readMeasurements(entry, category, layout);
+  const measurements = readMeasurements(entry, category);
   const isTile = category === 'tile';
   const {width, depth, height} = isTile
     ? assignTileAxes(measurements)
@@ -49,22 +49,22 @@ function createProduct(entry, layout, chooseShape, notes) {
 }
 
 /** @returns {{unitPrice: Big | null, costPrice: Big | null}} Without tax, per the row's unit. */
-function getNetPrices({price, cost}, layout) {
+function getNetPrices({price, cost, table}) {
   const removeTax = (amount, includesTax) =>
-    amount && includesTax ? amount.div(toFactor(layout.taxRate)) : amount;
-  const netPrice = removeTax(price, layout.pricesIncludeTax);
-  if (layout.priceKind === 'selling') {
+    amount && includesTax ? amount.div(toFactor(table.taxRate)) : amount;
+  const netPrice = removeTax(price, table.pricesIncludeTax);
+  if (table.priceKind === 'selling') {
     return {
       unitPrice: netPrice,
-      costPrice: removeTax(cost, layout.costsIncludeTax),
+      costPrice: removeTax(cost, table.costsIncludeTax),
     };
   }
   // Until the markupPct question is answered, the preview shows costs alone.
   return {
     unitPrice:
-      layout.markupPct === null
+      table.markupPct === null
         ? null
-        : (netPrice?.times(toFactor(layout.markupPct)) ?? null),
+        : (netPrice?.times(toFactor(table.markupPct)) ?? null),
     costPrice: netPrice,
   };
 }
@@ -87,15 +87,16 @@ function convertTilePrice(price, fromUnit, toUnit, tile) {
     .div(getUnitAreaMm2(fromUnit, tile));
 }
 
-/** A tile of known size and box count is priced per box. */
-function priceTile(product, entry, layout, notes) {
-  const priceUnit = entry.priceUnit ?? layout.tilePriceUnit;
+/** A tile of known size and box count is priced per box, unless it is stored in the row's unit. */
+function priceTile(product, entry, notes) {
+  const {table} = entry;
+  const priceUnit = entry.priceUnit ?? table.tilePriceUnit;
   if (!priceUnit) {
     throw new RowQuestion('tilePriceUnit', entry.priceCell);
   }
   const costUnit =
-    layout.priceKind === 'selling'
-      ? (layout.costHeadingPriceUnit ?? priceUnit)
+    table.priceKind === 'selling'
+      ? (table.costHeadingPriceUnit ?? priceUnit)
       : priceUnit;
   if ([priceUnit, costUnit].includes('box') && !product.tilesPerBox) {
     throw new RowError('invalidTilesPerBox', entry.tilesPerBoxCell);
@@ -107,16 +108,25 @@ function priceTile(product, entry, layout, notes) {
     throw new RowError('invalidSize', '');
   }
 
-  const unit = product.tilesPerBox && hasKnownSize ? 'box' : priceUnit;
+  // A stored tile's size may be its generic shape's, assumed by an earlier import.
+  const keepsUnit = product.unitPrice !== null && product.unit === priceUnit;
+  const unit =
+    product.tilesPerBox && hasKnownSize && !keepsUnit ? 'box' : priceUnit;
   if (unit !== priceUnit) {
     notes.push('boxPrice');
   }
-  const {unitPrice, costPrice} = getNetPrices(entry, layout);
+  const {unitPrice, costPrice} = getNetPrices(entry);
   return {
     unit,
     unitPrice: convertTilePrice(unitPrice, priceUnit, unit, product),
     costPrice: convertTilePrice(costPrice, costUnit, unit, product),
   };
+}
+
+/** The row's own unit comes first: a tile list prices its adhesive by the bag under "Price per m²". */
+function getFixtureUnit({cellUnit, priceUnit}, {unit}) {
+  const rowUnit = cellUnit ?? priceUnit ?? unit;
+  return rowUnit === 'box' && unit !== 'box' ? 'each' : rowUnit;
 }
 
 /**
@@ -126,10 +136,9 @@ function priceTile(product, entry, layout, notes) {
  * @returns {{product: object, notes: string[]}}
  * @throws {RowError}
  */
-export function buildProduct(entry, existingProduct, layout, chooseShape) {
+export function buildProduct(entry, existingProduct, chooseShape) {
   const notes = [];
-  const base =
-    existingProduct ?? createProduct(entry, layout, chooseShape, notes);
+  const base = existingProduct ?? createProduct(entry, chooseShape, notes);
   if (entry.price === null && existingProduct) {
     return {
       product: existingProduct,
@@ -148,11 +157,8 @@ export function buildProduct(entry, existingProduct, layout, chooseShape) {
   }
 
   const {unit, unitPrice, costPrice} = isTile
-    ? priceTile(product, entry, layout, notes)
-    : {
-        unit: entry.priceUnit === 'm²' ? 'm²' : base.unit,
-        ...getNetPrices(entry, layout),
-      };
+    ? priceTile(product, entry, notes)
+    : {unit: getFixtureUnit(entry, base), ...getNetPrices(entry)};
   // An earlier cost stays only while it is a price for the same quantity.
   const keptCostPrice =
     unit === base.unit && tilesPerBox === base.tilesPerBox

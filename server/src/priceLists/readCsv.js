@@ -1,3 +1,4 @@
+import {isUtf8} from 'node:buffer';
 import chardet from 'chardet';
 import {CsvError, parse} from 'csv-parse/sync';
 import iconv from 'iconv-lite';
@@ -12,11 +13,26 @@ const SAMPLE_CHARACTER_COUNT = 16_384;
 // A spreadsheet can export all of its rows, most of them empty.
 const SPREADSHEET_ROW_COUNT = 1_048_576;
 
-function parseRows(text, delimiter, options) {
+// relax_quotes keeps an unclosed opening quote, and the rows up to the next quote, in one cell.
+const MERGED_ROWS = /^"[^"]*[\r\n]/;
+
+function createUnreadableError(rowNumber, cause) {
+  return new ApiError(
+    'priceListUnreadable',
+    `Row ${rowNumber} is not valid CSV: ${cause}`,
+    {rowNumber},
+  );
+}
+
+/** With `isSample`, invalid rows are no error. */
+function parseRows(text, delimiter, {isSample = false} = {}) {
   const rows = [];
   let rowNumber = 0;
   function collectRow(values) {
     rowNumber++;
+    if (!isSample && values.some(value => MERGED_ROWS.test(value))) {
+      throw createUnreadableError(rowNumber, 'a quote is not closed');
+    }
     const row = createRow(rowNumber, values);
     if (row) {
       rows.push(row);
@@ -34,15 +50,11 @@ function parseRows(text, delimiter, options) {
       relax_quotes: true,
       ltrim: delimiter !== '\t',
       on_record: collectRow,
-      ...options,
+      skip_records_with_error: isSample,
     });
   } catch (error) {
     if (error instanceof CsvError) {
-      throw new ApiError(
-        'priceListUnreadable',
-        `Row ${rowNumber + 1} is not valid CSV: ${error.code}`,
-        {rowNumber: rowNumber + 1},
-      );
+      throw createUnreadableError(rowNumber + 1, error.code);
     }
     throw error;
   }
@@ -53,7 +65,7 @@ function parseRows(text, delimiter, options) {
 function detectDelimiter(text) {
   const sample = text.slice(0, SAMPLE_CHARACTER_COUNT);
   const candidates = DELIMITERS.map(delimiter => {
-    const rows = parseRows(sample, delimiter, {skip_records_with_error: true});
+    const rows = parseRows(sample, delimiter, {isSample: true});
     return {
       delimiter,
       headingCount: findHeaderRow(rows).fieldCount,
@@ -76,6 +88,9 @@ function estimateRowCount(content) {
 /** @returns {object[]} The non-empty rows, numbered as a spreadsheet shows them. */
 export function readCsv(content) {
   checkTableSize(estimateRowCount(content), 0);
-  const text = iconv.decode(content, chardet.detect(content));
+  // chardet takes English text in UTF-8 with few accents for Latin-1. Zero bytes mean UTF-16.
+  const encoding =
+    isUtf8(content) && !content.includes(0) ? 'utf8' : chardet.detect(content);
+  const text = iconv.decode(content, encoding);
   return parseRows(text, detectDelimiter(text));
 }

@@ -81,7 +81,7 @@ export function isMillimetreEvidence(cell) {
 }
 
 /** @returns {string | null} The unit of `measurements`, which name none; null when it is uncertain. */
-function inferUnit(measurements, category, layout) {
+function inferUnit(measurements, category, table) {
   if (measurements.some(({number}) => isMillimetreEvidence(number))) {
     return 'mm';
   }
@@ -92,9 +92,9 @@ function inferUnit(measurements, category, layout) {
       measurement =>
         getValue(measurement, 'mm') >= SMALLEST_EVIDENT_MILLIMETRE_VALUE,
     );
-  return layout.hasMillimetreEvidence && isPlausibleInMillimetres
+  return table.hasMillimetreEvidence && isPlausibleInMillimetres
     ? 'mm'
-    : layout.lengthUnit;
+    : table.lengthUnit;
 }
 
 function convertToMillimetres(measurement, defaultUnit) {
@@ -120,23 +120,48 @@ function readNameMeasurements(name) {
 }
 
 /**
+ * With length, width and depth columns, a row that has a length is described
+ * by its length and width, and its depth is vertical, as a bath's is.
+ */
+function arrangeSizeCells({size, width, depth, height}, sizeHeadings) {
+  const pair = (cell, field) => ({cell, heading: sizeHeadings[field]});
+  const hasNumber = cell => /[1-9]/.test(cell);
+  if (!sizeHeadings.size.isLength || !hasNumber(size) || /[x×*]/i.test(size)) {
+    return {
+      size: pair(size, 'size'),
+      width: pair(width, 'width'),
+      depth: pair(depth, 'depth'),
+      height: pair(height, 'height'),
+    };
+  }
+  const hasVerticalDepth = hasNumber(width) && !hasNumber(height);
+  return {
+    size: pair('', 'size'),
+    width: pair(size, 'size'),
+    depth: hasNumber(width) ? pair(width, 'width') : pair(depth, 'depth'),
+    height: hasVerticalDepth ? pair(depth, 'depth') : pair(height, 'height'),
+  };
+}
+
+/**
  * Reads a row's dimensions from its size columns, or else from its name.
  *
  * @returns {{axis: 'width' | 'depth' | 'height' | null, lengthMm: number}[]}
  */
-export function readMeasurements({name, sizeCells}, category, layout) {
-  const {size, ...axisCells} = sizeCells;
+export function readMeasurements({name, sizeCells, table}, category) {
+  const {size, ...axisCells} = arrangeSizeCells(sizeCells, table.sizeHeadings);
   // A bath's length runs along the wall and a WC's away from it, so it names no axis.
-  const hasLength = layout.sizeHeadings.width.isLength;
-  let measurements = Object.entries(axisCells).flatMap(([axis, cell]) =>
-    splitMeasurements(cell, {
-      unit: layout.sizeHeadings[axis].unit,
-      axes: hasLength && axis !== 'height' ? [] : [axis],
-    }),
+  const hasLength = axisCells.width.heading.isLength;
+  let measurements = Object.entries(axisCells).flatMap(
+    ([axis, {cell, heading}]) =>
+      splitMeasurements(cell, {
+        unit: heading.unit,
+        axes: hasLength && axis !== 'height' ? [] : [axis],
+      }),
   );
-  if (measurements.length < 2 && /[1-9]/.test(size)) {
+  if (measurements.length < 2) {
     measurements = [
-      ...splitMeasurements(size, layout.sizeHeadings.size),
+      ...splitMeasurements(size.cell, size.heading),
       ...measurements,
     ];
   }
@@ -146,7 +171,7 @@ export function readMeasurements({name, sizeCells}, category, layout) {
 
   const withoutUnit = measurements.filter(({unit}) => !unit);
   const defaultUnit =
-    withoutUnit.length > 0 ? inferUnit(withoutUnit, category, layout) : 'mm';
+    withoutUnit.length > 0 ? inferUnit(withoutUnit, category, table) : 'mm';
   if (!defaultUnit) {
     throw new RowQuestion('lengthUnit', withoutUnit[0].cell);
   }

@@ -155,6 +155,31 @@ describe('CSV', () => {
     ).toMatchObject([{rowNumber: 2, reason: 'extraCells'}]);
   });
 
+  test('an unquoted comma is noticed although the last column is empty', async () => {
+    const {skipped} = await previewContent(
+      'Code,Name,Price,Notes\nA1,Bath,1,250.00,\nA2,Basin,90,\nA3,WC,80,',
+    );
+    expect(skipped).toMatchObject([{rowNumber: 2, reason: 'extraCells'}]);
+  });
+
+  test('one accent in a long English UTF-8 file is kept', async () => {
+    const rows = Array.from(
+      {length: 60},
+      (unused, index) =>
+        `A${index},The basin with the pedestal and an overflow,10`,
+    );
+    const {added} = await previewContent(
+      [HEADINGS, 'B1,Café basin,10', ...rows].join('\n'),
+    );
+    expect(added[0].name).toBe('Café basin');
+  });
+
+  test('an unclosed quote does not take the price of a later row', async () => {
+    await expect(
+      previewContent('Code,Name,Price\nA1,"Bath,1\nA2,"Luna" basin,2'),
+    ).rejects.toMatchObject({details: {rowNumber: 2}});
+  });
+
   test('an unclosed quote names its row', async () => {
     await expect(
       previewContent('Code,Name,Price\nA1,Bath,1\nA2,"Bath,2\nA3,Bath,3'),

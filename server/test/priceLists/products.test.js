@@ -19,6 +19,16 @@ describe('sizes', () => {
     [{Width: '1,700', Depth: '750', Height: 'n/a'}, [1700, 750, 510]],
     [{Length: '1700', Width: '750', Height: '400'}, [1700, 750, 400]],
     [{Name: 'Basin', Length: '420', Width: '550'}, [550, 420, 850]],
+    [{Length: '1700', Width: '750', Depth: '400'}, [1700, 750, 400]],
+    [
+      {Length: '1700', Width: '750', Depth: '400', Height: '550'},
+      [1700, 750, 550],
+    ],
+    [{Name: 'Basin', Length: '', Width: '500', Depth: '420'}, [500, 420, 850]],
+    [
+      {Name: 'Slate tile', Length: '600', Width: '200', Depth: '8'},
+      [600, 8, 200],
+    ],
     [{Width: '1650-1700'}, [1700, 700, 510]],
     [{Name: 'Bath 1600x750mm'}, [1600, 750, 510]],
     [{Name: 'Towel radiator', Size: '1600 x 600'}, [600, 100, 1600]],
