@@ -1195,7 +1195,10 @@ components:
           orders,
         ]
       properties:
-        issuedAt: {type: string, format: date-time}
+        issuedAt:
+          description: With the device's UTC offset, because its date is printed as written.
+          type: string
+          format: date-time
         currency: {$ref: '#/components/schemas/Currency'}
         discountPct: {$ref: '#/components/schemas/Percentage'}
         taxRate: {$ref: '#/components/schemas/Percentage'}

@@ -62,7 +62,7 @@ describe('quote', () => {
     await account.putRecord('userSettings', buildUserSettings(account.id));
     const html = await readDocument(
       await putFinalisedDesign({
-        snapshot: {issuedAt: new Date(2027, 0, 10, 12).toISOString()},
+        snapshot: {issuedAt: '2027-01-10T12:00:00Z'},
       }),
       'quote',
     );
@@ -82,6 +82,14 @@ describe('quote', () => {
     ];
     expect(expectedTexts.filter(text => !html.includes(text))).toEqual([]);
   });
+
+  test.each(['2027-01-10T07:00:00+11:00', '2027-01-10T21:00:00-08:00'])(
+    "issued at %s has the tablet's date",
+    async issuedAt => {
+      const design = await putFinalisedDesign({snapshot: {issuedAt}});
+      expect(await readDocument(design, 'quote')).toContain('10 January 2027');
+    },
+  );
 
   test('never shows a cost', async () => {
     expect(

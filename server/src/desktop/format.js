@@ -7,7 +7,10 @@ const PLURAL_UNITS = new Map([
   ['job', 'jobs'],
 ]);
 
-const dateFormat = new Intl.DateTimeFormat(LOCALE, {dateStyle: 'long'});
+const dateFormat = new Intl.DateTimeFormat(LOCALE, {
+  dateStyle: 'long',
+  timeZone: 'UTC',
+});
 
 /** Two decimals in every currency, as in the app. */
 export function formatMoney(amount, currency) {
@@ -19,10 +22,10 @@ export function formatMoney(amount, currency) {
   });
 }
 
-/** Formats the day `dayOffset` days after `timestamp`, in the server's time zone. */
+/** Formats the day `dayOffset` days after the date in `timestamp`, which has the tablet's UTC offset. */
 export function formatDate(timestamp, dayOffset = 0) {
-  const date = new Date(timestamp);
-  date.setDate(date.getDate() + dayOffset);
+  const date = new Date(timestamp.slice(0, 'yyyy-mm-dd'.length));
+  date.setUTCDate(date.getUTCDate() + dayOffset);
   return dateFormat.format(date);
 }
 
