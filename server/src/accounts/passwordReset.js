@@ -46,7 +46,7 @@ export async function sendWelcomeCode({database, mailer}, account) {
     text: [
       'Your Plumbline account is ready. Your code is:',
       code,
-      'Open Plumbline on your tablet, tap "Forgot your password?", then "I already have a code", and choose your password.',
+      'Open Plumbline on your tablet, tap "Set up your account", and choose your password.',
       `The code works for ${WELCOME_CODE_LIFETIME_DAYS} days. After that, ask for a new one on the same screen.`,
     ].join('\n\n'),
   });
