@@ -1,9 +1,12 @@
+import {getNearestRotation} from 'domain/placement/frame';
 import {CHAMFERED} from '../../dev/testing/placementSupport';
+import {advanceClock} from '../steps/account';
 import {
   dragCard,
   findCard,
   getFloorPoint,
   getPlanItem,
+  openPlanner,
   selectPlanItem,
   tapCard,
 } from '../steps/planner';
@@ -17,10 +20,24 @@ const EMPTY_ROOM = {
   ],
 };
 
+/** A regular polygon of 24 walls, with 60 items along them. */
+const LARGE_ROOM = {
+  shape: 'custom',
+  wallLengthsMm: Array(24).fill(1200),
+  wallAnglesDeg: Array(24).fill(165),
+  items: Array.from({length: 12}, (_, index) => [
+    {shapeId: 'vanityWithBasin', wall: 2 * index, offsetMm: 300},
+    {shapeId: 'mirrorRound', wall: 2 * index, offsetMm: 300},
+    {shapeId: 'wcCloseCoupled', wall: 2 * index + 1, offsetMm: 400},
+    {shapeId: 'toiletRollHolder', wall: 2 * index + 1, offsetMm: 900},
+    {shapeId: 'baseCabinet', wall: 2 * index, offsetMm: 300, gapMm: 900},
+  ])
+    .flat()
+    .map(item => ({...item, rotation: getNearestRotation(15 * item.wall)})),
+};
+
 test('furnished plan', async ({app, account, saveScreenshot}) => {
-  await account.seedProject('family');
-  await app.signIn(account);
-  await app.openProject();
+  await openPlanner(app, account, 'family');
   await getPlanItem(app, 'wcWallHung').waitFor();
   await saveScreenshot('planner');
   await selectPlanItem(app, 'vanityWallHung');
@@ -29,6 +46,9 @@ test('furnished plan', async ({app, account, saveScreenshot}) => {
   await app.getField('From back wall').fill('300');
   await saveScreenshot('planner-refused-value');
   await app.getField('From back wall').blur();
+  await app.tap('Close');
+  await selectPlanItem(app, 'wcWallHung');
+  await saveScreenshot('planner-door-swing');
   await app.tap('Close');
   await app.drag(
     await getFloorPoint(app, 0.9, 0.58),
@@ -41,9 +61,7 @@ test('furnished plan', async ({app, account, saveScreenshot}) => {
 
 test('empty plan', async ({app, account, saveScreenshot}) => {
   await account.seedCatalogue();
-  await account.seedProject(EMPTY_ROOM);
-  await app.signIn(account);
-  await app.openProject();
+  await openPlanner(app, account, EMPTY_ROOM);
   await app.getButton('Suggest a layout').waitFor();
   await saveScreenshot('planner-empty');
   await dragCard(app, {
@@ -73,7 +91,7 @@ test('empty plan', async ({app, account, saveScreenshot}) => {
 });
 
 test('conflicts and search', async ({app, account, saveScreenshot}) => {
-  await account.seedProject({
+  await openPlanner(app, account, {
     ...CHAMFERED,
     openings: [{type: 'door', wall: 3, offsetMm: 400}],
     items: [
@@ -89,8 +107,6 @@ test('conflicts and search', async ({app, account, saveScreenshot}) => {
       },
     ],
   });
-  await app.signIn(account);
-  await app.openProject();
   await app.tap('Search products');
   await app.getByRole('searchbox', 'Search products').fill('wall hung');
   await saveScreenshot('planner-search');
@@ -109,10 +125,26 @@ test('conflicts and search', async ({app, account, saveScreenshot}) => {
 });
 
 test('plan in a low window', async ({app, account, saveScreenshot}) => {
-  await account.seedProject('enSuite');
-  await app.signIn(account);
-  await app.openProject();
+  await openPlanner(app, account, 'enSuite');
   await app.page.setViewportSize({width: 844, height: 390});
   await getPlanItem(app, 'trayRectangular').waitFor();
   await saveScreenshot('planner-low-window');
+  await selectPlanItem(app, 'trayRectangular');
+  await saveScreenshot('planner-low-window-product');
+});
+
+test('read-only plan', async ({app, account, saveScreenshot}) => {
+  await openPlanner(app, account, 'family');
+  await getPlanItem(app, 'wcWallHung').waitFor();
+  await app.page.evaluate(() => window.services.network.setIsOnline(false));
+  await advanceClock(app, 80);
+  await app.page.getByTestId('catalogue-drawer').waitFor({state: 'detached'});
+  await selectPlanItem(app, 'vanityWallHung');
+  await saveScreenshot('planner-read-only');
+});
+
+test('plan of a large room', async ({app, account, saveScreenshot}) => {
+  await openPlanner(app, account, LARGE_ROOM);
+  await getPlanItem(app, 'baseCabinet').first().waitFor();
+  await saveScreenshot('planner-large-room');
 });

@@ -10,10 +10,10 @@ const ZOOM_STEP = 1.5;
 const MIN_WIDE_CANVAS_PX = 600;
 const WIDE_PADDING = {top: 64, right: 76, bottom: 64, left: 76};
 const NARROW_PADDING = {top: 44, right: 40, bottom: 40, left: 40};
-const MIN_DIMENSIONED_HEIGHT_PX = 240;
+const MIN_DIMENSIONED_HEIGHT_PX = 280;
 const LOW_PADDING = 8;
 
-/** A canvas that a keyboard has shrunk gives its height to the room, rather than to the dimensions around it. */
+/** A low canvas, above a keyboard or on a phone in landscape, gives its height to the room, rather than to the dimensions around it. */
 function getPadding({width, height}) {
   if (height < MIN_DIMENSIONED_HEIGHT_PX) {
     return LOW_PADDING;
