@@ -1,7 +1,5 @@
-import {useState} from 'react';
-import {parseNumberText} from 'common/NumberField/parseNumberText';
 import {NUMBER_RANGES} from 'domain/fieldLimits';
-import {createId} from 'domain/ids';
+import {useLiveNumberInput} from 'hooks/useLiveNumberInput';
 
 const RULES = {
   ...NUMBER_RANGES.percentage,
@@ -10,42 +8,12 @@ const RULES = {
   isOptional: true,
 };
 
-/**
- * Returns NumberInput props that call `onChange(value, mergeKey)` on each
- * keystroke; an empty field is 0. Invalid text shows its error at once and
- * restores the value from before the edit, so that typing "150" never leaves 15
- * in the quote.
- */
+/** Returns the NumberInput props of a live percentage, whose error shows at once. */
 export function usePercentageInput(value, onChange) {
-  const [edit, setEdit] = useState(null);
-  // An undo or a sync that changes the value ends the edit.
-  const activeEdit = edit?.value === value ? edit : null;
-
-  function handleChangeText(text) {
-    const {initialValue, mergeKey} = activeEdit ?? {
-      initialValue: value,
-      mergeKey: createId(),
-    };
-    const {value: parsedValue, errorMessage} = parseNumberText(text, RULES);
-    const nextValue = errorMessage ? initialValue : (parsedValue ?? 0);
-    setEdit({initialValue, mergeKey, text, errorMessage, value: nextValue});
-    if (nextValue !== value) {
-      onChange(nextValue, mergeKey);
-    }
-  }
-
-  function handleBlur() {
-    if (!activeEdit?.errorMessage) {
-      setEdit(null);
-    }
-  }
-
-  return {
-    isDecimal: true,
-    unit: RULES.unit,
-    value: activeEdit?.text ?? String(value),
-    error: activeEdit?.errorMessage,
-    onChangeText: handleChangeText,
-    onBlur: handleBlur,
-  };
+  const {inputProps, errorMessage} = useLiveNumberInput({
+    value,
+    rules: RULES,
+    onChange,
+  });
+  return {...inputProps, error: errorMessage};
 }
