@@ -5,6 +5,7 @@ import {View} from 'react-native';
 import {Gesture, GestureDetector} from 'react-native-gesture-handler';
 import {useAnimatedStyle} from 'react-native-reanimated';
 import {IconButton} from 'common/IconButton/IconButton';
+import {useZoom} from 'components/Zoom/useZoom';
 import {AREA_EDGES, getEdgeTrack} from 'domain/tiling/areaEdges';
 import {
   containsPoint,
@@ -14,13 +15,17 @@ import {
   isEmptyBounds,
 } from 'domain/tiling/tileAreas';
 import {TilingDrawing} from 'drawings/tiling/TilingDrawing';
-import {findSheetTile, toSheetPoint} from 'drawings/tiling/tilingSheet';
+import {
+  findSheetTile,
+  fitSheetViewport,
+  getSheetBounds,
+  toSheetPoint,
+} from 'drawings/tiling/tilingSheet';
 import strings from 'localization/en';
 import {EdgeHandle} from './EdgeHandle';
 import {PieceCard} from './PieceCard';
 import {ZoomLayer} from './ZoomLayer';
 import {canvasStyles as styles} from './canvasStyles';
-import {useZoom} from './useZoom';
 
 function AreaHandles({editor, viewport, liveViewport}) {
   const {design, wall, area} = editor;
@@ -61,7 +66,7 @@ function findAreaAt({design, wall}, point) {
 export function TilingCanvas({sheet, editor, width, height}) {
   const size = {width, height};
   const {viewport, liveViewport, gesture, isZoomed, zoomIn, zoomToFit} =
-    useZoom(sheet, size);
+    useZoom(fitSheetViewport(sheet, size), getSheetBounds(sheet), size);
   const [tappedTile, setTappedTile] = useState(null);
   // An edit lays the surface out again, which leaves the tapped piece behind.
   const isTileCurrent = sheet.placedFaces.some(({face}) =>

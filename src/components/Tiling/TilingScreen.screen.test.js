@@ -171,7 +171,7 @@ test('a 25 mm mosaic on a 20 m wall draws few SVG nodes at every zoom', async ()
 
 test('every function that a pinch, pan or edge drag can reach is a worklet', async () => {
   await renderTiling(TILED_WALL);
-  const handlers = ['tilingPinch', 'tilingPan', 'tileAreaEdge.maxY']
+  const handlers = ['zoomPinch', 'zoomPan', 'tileAreaEdge.maxY']
     .flatMap(testId => Object.values(getByGestureTestId(testId).handlers))
     .filter(handler => typeof handler === 'function');
   const {plainCalls, workletNames} = findPlainCalls({...handlers}, [
