@@ -41,14 +41,21 @@ const resolver = zodResolver(
   }),
 );
 
+/** A catalogue line's price field holds the product's own price, which may be per tile or per m². */
 function getDefaultValues(lineItem, product) {
-  const {unit, unitPrice} = product ? getSalesUnit(product) : lineItem;
+  const {unit} = product ? getSalesUnit(product) : lineItem;
+  const {unitPrice} = product ?? lineItem;
   return {
     description: product?.name ?? lineItem.description,
     quantity: String(lineItem.quantity),
     unit,
     unitPrice: formatPriceInput(unitPrice),
   };
+}
+
+/** Converts the price field's value to a price per the line's unit. */
+function getLinePrice(product, unitPrice) {
+  return product ? getSalesUnit({...product, unitPrice}).unitPrice : unitPrice;
 }
 
 /** Offers the lines used before, at their last rates, and then common trades. */
@@ -83,7 +90,7 @@ function PresetChips({control, setValue}) {
   );
 }
 
-function LineTotalRow({control}) {
+function LineTotalRow({control, product}) {
   const formatPrice = useFormatMoney();
   const [quantityText, priceText] = useWatch({
     control,
@@ -94,7 +101,9 @@ function LineTotalRow({control}) {
   return (
     <AmountRow
       label={labels.lineTotal}
-      value={formatPrice(multiplyPrice(unitPrice, quantity))}
+      value={formatPrice(
+        multiplyPrice(getLinePrice(product, unitPrice), quantity),
+      )}
     />
   );
 }
@@ -113,16 +122,14 @@ export function LineItemDialog({projectId, lineItem, isNew, onClose}) {
   const {isDirty, dirtyFields} = formState;
   const limits = MAX_LENGTHS.additionalLineItem;
   const isCatalogueLine = Boolean(product);
-  // A box price that is derived from a price per m² or per tile cannot be stored back.
-  const isPriceDerived =
-    isCatalogueLine && getSalesUnit(product).unit !== product.unit;
 
   const submitForm = handleSubmit(values => {
     const mergeKey = createId();
     if (isCatalogueLine && dirtyFields.unitPrice) {
       saveProductPrice(product, values.unitPrice, mergeKey);
     }
-    if (saveLineItem({...lineItem, ...values}, mergeKey)) {
+    const unitPrice = getLinePrice(product, values.unitPrice);
+    if (saveLineItem({...lineItem, ...values, unitPrice}, mergeKey)) {
       onClose();
     }
   });
@@ -183,10 +190,13 @@ export function LineItemDialog({projectId, lineItem, isNew, onClose}) {
       <PriceField
         control={control}
         name="unitPrice"
-        label={labels.unitPrice}
-        disabled={isPriceDerived}
+        label={
+          isCatalogueLine
+            ? strings.quote.priceForm.formatLabel(product)
+            : labels.unitPrice
+        }
       />
-      <LineTotalRow control={control} />
+      <LineTotalRow control={control} product={product} />
     </FormDialog>
   );
 }

@@ -38,7 +38,7 @@ export function PriceDialog({projectId, productId, onClose}) {
         autoFocus
         control={control}
         name="unitPrice"
-        label={labels.label(product.unit, product.category === 'tile')}
+        label={labels.formatLabel(product)}
         hint={labels.hint}
         onSubmitEditing={submitForm}
       />

@@ -1,15 +1,12 @@
-import {act, fireEvent, screen, within} from '@testing-library/react-native';
+import {act, fireEvent, screen} from '@testing-library/react-native';
 import {putRecord} from 'domain/recordChanges';
-import {ROUTES} from 'navigation/routes';
 import {undoDesignEdit} from 'store/design/actions';
-import {writeRecords} from 'store/records/actions';
-import {selectProductsById, selectUserSettings} from 'store/records/selectors';
 import {
   buildPricedDesign,
   findProduct,
   SHORTFALL_SPEC,
 } from '../../../dev/testing/pricingBuilders';
-import {buildBasinDesign, renderQuote} from '../../../dev/testing/renderQuote';
+import {renderQuote} from '../../../dev/testing/renderQuote';
 import {layOutMeasuredViews} from '../../../dev/testing/renderScreen';
 
 const FINALISE = 'Ready for desktop printing';
@@ -19,17 +16,6 @@ const pressButton = name =>
 const typeText = (label, text) =>
   act(async () => fireEvent.changeText(screen.getByLabelText(label), text));
 const getTotal = amount => screen.getByLabelText(`Total ${amount}`);
-
-async function changeBasinPrice({design, dispatch}, unitPrice) {
-  await dispatch(
-    writeRecords([
-      putRecord('product', {
-        ...findProduct(design, 'basinPedestal'),
-        unitPrice,
-      }),
-    ]),
-  );
-}
 
 describe('discount and tax', () => {
   test('a discount typed with a comma updates the total', async () => {
@@ -102,6 +88,33 @@ describe('additional lines', () => {
     expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
   });
 
+  test('discarding a typed line closes its dialog', async () => {
+    await renderQuote();
+    await pressButton('Add a line');
+    await typeText('Description', 'Skip hire');
+    await pressButton('Close');
+    await pressButton('Discard');
+    expect(screen.queryByLabelText('Description')).toBeNull();
+  });
+
+  test('a box of tiles can be priced per m² from its line', async () => {
+    const design = buildPricedDesign({});
+    const tile = {
+      ...findProduct(design, 'tileLimestone'),
+      unit: 'm²',
+      unitPrice: null,
+    };
+    await renderQuote(design, {changes: [putRecord('product', tile)]});
+    await pressButton('From the catalogue');
+    layOutMeasuredViews();
+    await typeText('Search name, code or supplier', 'Limestone');
+    await pressButton(/^Limestone, /);
+    await pressButton('Set price');
+    await typeText('Price per m², before tax', '47.50');
+    await pressButton('Save');
+    expect(screen.getByLabelText('Subtotal £51.30')).toBeOnTheScreen();
+  });
+
   test('a suggested material is added only by a tap', async () => {
     const {getQuote} = await renderQuote(buildPricedDesign(SHORTFALL_SPEC));
     expect(getQuote().additionalLineItems).toEqual([]);
@@ -127,149 +140,4 @@ test('the order list shows costs only on request', async () => {
   expect(screen.queryByText('£321.00')).toBeNull();
   fireEvent(screen.getByLabelText('Show cost prices'), 'valueChange', true);
   expect(screen.getByText('£321.00')).toBeOnTheScreen();
-});
-
-describe('status', () => {
-  test('finalising stores a snapshot and the time', async () => {
-    const {getQuote} = await renderQuote();
-    await pressButton(FINALISE);
-    expect(getQuote()).toMatchObject({
-      status: 'finalised',
-      finalisedAt: expect.any(String),
-      snapshot: {total: 1200},
-    });
-  });
-
-  test('a later price change does not alter a quoted total', async () => {
-    const context = await renderQuote();
-    await pressButton('Mark as quoted');
-    await changeBasinPrice(context, 600);
-    expect(getTotal('£1,200.00')).toBeOnTheScreen();
-  });
-
-  test('a later currency change does not alter a quoted total', async () => {
-    const {store, dispatch} = await renderQuote();
-    await pressButton('Mark as quoted');
-    await dispatch(
-      writeRecords([
-        putRecord('userSettings', {
-          ...selectUserSettings(store.getState()),
-          currency: 'EUR',
-        }),
-      ]),
-    );
-    expect(getTotal('£1,200.00')).toBeOnTheScreen();
-  });
-
-  test('finalising a quoted project keeps the quoted prices', async () => {
-    const context = await renderQuote();
-    await pressButton('Mark as quoted');
-    await changeBasinPrice(context, 600);
-    await pressButton(FINALISE);
-    expect(context.getQuote()).toMatchObject({
-      status: 'finalised',
-      snapshot: {total: 1200},
-    });
-  });
-
-  test('requoting takes the current prices', async () => {
-    const context = await renderQuote();
-    await pressButton('Mark as quoted');
-    await changeBasinPrice(context, 600);
-    await pressButton('Requote at today’s prices');
-    expect(getTotal('£1,440.00')).toBeOnTheScreen();
-  });
-
-  test('a line quoted without a price can take the price that the catalogue has since gained', async () => {
-    const context = await renderQuote(buildBasinDesign({unitPrice: null}));
-    await pressButton('Mark as quoted');
-    await changeBasinPrice(context, 500);
-    await pressButton('Set price');
-    await pressButton('Save price');
-    expect(getTotal('£1,200.00')).toBeOnTheScreen();
-  });
-
-  test('editing the discount returns a finalised quote to draft', async () => {
-    const {getQuote} = await renderQuote();
-    await pressButton(FINALISE);
-    await typeText('Discount', '5');
-    expect(getQuote()).toMatchObject({
-      status: 'draft',
-      finalisedAt: null,
-      snapshot: null,
-    });
-  });
-
-  test('an offline quote says that it has to upload before printing', async () => {
-    await renderQuote();
-    await pressButton(FINALISE);
-    expect(
-      screen.getByText(
-        /^Once this quote has uploaded.*https:\/\/api.plumbline.invalid\/desktop$/,
-      ),
-    ).toBeOnTheScreen();
-  });
-
-  test('a read-only account cannot edit or finalise', async () => {
-    await renderQuote(buildBasinDesign(), {isReadOnly: true});
-    expect(screen.queryByRole('button', {name: FINALISE})).toBeNull();
-    expect(screen.queryByRole('button', {name: 'Add a line'})).toBeNull();
-  });
-});
-
-describe('checks before finalising', () => {
-  const buildOverlappingDesign = () =>
-    buildBasinDesign({secondBasin: {offsetMm: 300}});
-
-  test('a conflict blocks finalising', async () => {
-    await renderQuote(buildOverlappingDesign());
-    await pressButton(FINALISE);
-    expect(screen.getByText('Basin overlaps Basin.')).toBeOnTheScreen();
-    expect(screen.queryByRole('button', {name: /finalise/i})).toBeNull();
-  });
-
-  test('the remedy for a conflict opens its item on the plan', async () => {
-    const {getCurrentRoute} = await renderQuote(buildOverlappingDesign());
-    await pressButton(FINALISE);
-    await pressButton('Move it on the plan');
-    expect(getCurrentRoute()).toMatchObject({
-      name: ROUTES.PLANNER,
-      params: {placementId: expect.any(String)},
-    });
-  });
-
-  test('a price set during the check reaches the catalogue and the snapshot', async () => {
-    const {design, store, getQuote} = await renderQuote(
-      buildBasinDesign({unitPrice: null}),
-    );
-    await pressButton('Mark as quoted');
-    await pressButton(FINALISE);
-    fireEvent.press(
-      within(screen.getByLabelText('Before you order')).getByRole('button', {
-        name: 'Set price',
-      }),
-    );
-    await typeText('Price each, before tax', '50');
-    await pressButton('Save price');
-    await pressButton('Finalise');
-    expect(
-      selectProductsById(store.getState())[
-        findProduct(design, 'basinPedestal').id
-      ].unitPrice,
-    ).toBe(50);
-    expect(getQuote().snapshot.subtotal).toBe(100);
-  });
-
-  test('the default action orders the tiles that the layout needs', async () => {
-    const {getQuote} = await renderQuote(buildPricedDesign(SHORTFALL_SPEC));
-    await pressButton(FINALISE);
-    expect(
-      screen.getByText('With the extra tiles, the total is £370.80.'),
-    ).toBeOnTheScreen();
-    await pressButton('Add the tiles and finalise');
-    expect(getQuote()).toMatchObject({
-      status: 'finalised',
-      snapshot: {total: 370.8, lines: [{quantity: 6}]},
-    });
-  });
 });

@@ -5,6 +5,7 @@ import {useSelector} from 'react-redux';
 import {Button} from 'common/Button/Button';
 import {Divider} from 'common/Divider/Divider';
 import {FieldRow} from 'common/Field/FieldRow';
+import {ConfirmDialog} from 'common/Modal/ConfirmDialog';
 import {Panel} from 'common/Panel/Panel';
 import {useFormatMoney} from 'hooks/useFormatMoney';
 import {useLayout} from 'hooks/useLayout';
@@ -24,7 +25,7 @@ import {useQuoteEditing} from './useQuoteEditing';
 
 const labels = strings.quote.summary;
 
-function StatusButtons({status, canIssue, onSetStatus, onFinalise}) {
+function StatusButtons({status, canIssue, onQuote, onReopen, onFinalise}) {
   const {hasSidePanel} = useLayout();
   const Container = hasSidePanel ? Fragment : FieldRow;
   return (
@@ -34,14 +35,14 @@ function StatusButtons({status, canIssue, onSetStatus, onFinalise}) {
           variant="secondary"
           label={labels.markQuoted}
           disabled={!canIssue}
-          onPress={() => onSetStatus('quoted')}
+          onPress={onQuote}
           style={styles.statusButton}
         />
       ) : (
         <Button
           variant="secondary"
           label={labels.reopen}
-          onPress={() => onSetStatus('draft')}
+          onPress={onReopen}
           style={styles.statusButton}
         />
       )}
@@ -81,10 +82,12 @@ export function QuoteSummary({projectId}) {
   );
   /** Null while the check dialog is closed, and otherwise 'review' or 'finalise'. */
   const [checkPurpose, setCheckPurpose] = useState(null);
+  const [isReopening, setIsReopening] = useState(false);
 
   function changeStatus(nextStatus) {
     Keyboard.dismiss();
     setCheckPurpose(null);
+    setIsReopening(false);
     setStatus(nextStatus);
   }
 
@@ -109,7 +112,8 @@ export function QuoteSummary({projectId}) {
     <StatusButtons
       status={status}
       canIssue={lineCount > 0 && !discountInput.error && !taxInput.error}
-      onSetStatus={changeStatus}
+      onQuote={() => changeStatus('quoted')}
+      onReopen={() => setIsReopening(true)}
       onFinalise={requestFinalise}
     />
   );
@@ -149,6 +153,14 @@ export function QuoteSummary({projectId}) {
         onReview={() => setCheckPurpose('review')}
       />
       {!hasSidePanel && status !== 'finalised' && desktopNotice}
+      <ConfirmDialog
+        isVisible={isReopening}
+        title={labels.reopenTitle}
+        message={labels.reopenMessage}
+        confirmLabel={labels.reopen}
+        onConfirm={() => changeStatus('draft')}
+        onCancel={() => setIsReopening(false)}
+      />
       {checkPurpose && (
         <OrderCheckDialog
           projectId={projectId}

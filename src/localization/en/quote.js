@@ -49,8 +49,8 @@ export default {
   },
 
   priceForm: {
-    label: (unit, isTile) =>
-      `Price ${isTile && unit === 'each' ? 'per tile' : PRICE_UNITS[unit]}, before tax`,
+    formatLabel: ({unit, category}) =>
+      `Price ${category === 'tile' && unit === 'each' ? 'per tile' : PRICE_UNITS[unit]}, before tax`,
     hint: 'Saved to your catalogue, for this quote and the next ones.',
     save: 'Save price',
   },
@@ -80,6 +80,9 @@ export default {
     markQuoted: 'Mark as quoted',
     finalise: 'Ready for desktop printing',
     reopen: 'Return to draft',
+    reopenTitle: 'Return this quote to draft?',
+    reopenMessage:
+      'It gives up its date and quoted prices, and follows the catalogue again.',
     quoted: (issuedAt, validUntil) =>
       `Quoted on ${formatDate(issuedAt)}. Valid until ${formatDate(validUntil)}.`,
     finalised: finalisedAt =>
