@@ -84,12 +84,12 @@ export function CatalogueScreen({navigation}) {
     });
   }
 
-  function duplicateTarget() {
+  function addDuplicate(product) {
     const name = labels.form
-      .copyName(target.product.name)
+      .copyName(product.name)
       .slice(0, MAX_LENGTHS.product.name);
     requestTarget({
-      product: duplicateProduct(target.product, name),
+      product: duplicateProduct(product, name),
       isNew: true,
     });
   }
@@ -111,7 +111,7 @@ export function CatalogueScreen({navigation}) {
       key={target.product.id}
       {...target}
       onDirtyChange={setIsDirty}
-      onDuplicate={duplicateTarget}
+      onDuplicate={addDuplicate}
       onDone={handleDone}
       onClose={() => requestTarget(null)}
     />

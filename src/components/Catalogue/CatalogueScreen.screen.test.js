@@ -3,6 +3,7 @@ import {createProduct} from 'domain/catalogue/productEdits';
 import {getImagePath, getTextureImageId} from 'domain/imageFiles';
 import {putRecord} from 'domain/recordChanges';
 import {ROUTES} from 'navigation/routes';
+import {writeRecords} from 'store/records/actions';
 import {selectProducts} from 'store/records/selectors';
 import {createFakeServices} from '../../../dev/fakes/createFakeServices';
 import {buildDesignFromSpec} from '../../../dev/demo/buildDesignFromSpec';
@@ -39,7 +40,7 @@ async function renderCatalogue(storeOptions) {
   });
   const findProduct = name =>
     selectProducts(store.getState()).find(product => product.name === name);
-  return {...navigation, services, findProduct};
+  return {...navigation, store, services, findProduct};
 }
 
 const pressButton = name =>
@@ -111,6 +112,14 @@ describe('adding', () => {
     expect(screen.getByText(/^Enter the tiles per box/)).toBeOnTheScreen();
   });
 
+  test('a tile size of zero is explained beside the field', async () => {
+    await renderCatalogue();
+    await startProduct('Tiles', 'Plank');
+    await typeText('Height', '0');
+    await pressButton('Save product');
+    expect(screen.getByText('Enter 1 to 20000 mm.')).toBeOnTheScreen();
+  });
+
   test('a separator in a length is refused, not dropped', async () => {
     await renderCatalogue();
     await startProduct('Bath', 'Big bath');
@@ -161,6 +170,19 @@ describe('editing', () => {
       unitPrice: 450,
       costPrice: 250,
     });
+  });
+
+  test('saving keeps a price that arrived while the form was open', async () => {
+    const {store, findProduct} = await renderCatalogue();
+    await openBath();
+    await typeText('Name', 'Renamed');
+    await act(async () =>
+      store.dispatch(
+        writeRecords([putRecord('product', {...BATH, unitPrice: 440})]),
+      ),
+    );
+    await pressButton('Save product');
+    expect(findProduct('Renamed').unitPrice).toBe(440);
   });
 
   test('opening another product with unsaved changes asks first', async () => {
@@ -252,7 +274,7 @@ describe('deleting', () => {
     const {findProduct} = await renderCatalogue();
     await openBath();
     await pressButton('Delete');
-    fireEvent.press(screen.getByText('Delete'));
+    await act(async () => fireEvent.press(screen.getByText('Delete')));
     expect(findProduct(BATH.name)).toBeUndefined();
   });
 

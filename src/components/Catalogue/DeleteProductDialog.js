@@ -1,4 +1,3 @@
-import {View} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
 import {StatusBadge} from 'common/Badge/StatusBadge';
 import {ListRow} from 'common/ListRow/ListRow';
@@ -11,7 +10,7 @@ import {ROUTES} from 'navigation/routes';
 import {useSwitchView} from 'navigation/useSwitchView';
 import {writeRecords} from 'store/records/actions';
 import {selectProjectsUsingProduct} from 'store/records/selectors';
-import {styles} from './styles';
+import {ProjectList} from './ProjectList';
 
 const labels = strings.catalogue.deletion;
 
@@ -33,8 +32,9 @@ function ProductInUseDialog({product, projects, onClose}) {
       <Text color="textSecondary">
         {labels.blockedMessage(projects.length)}
       </Text>
-      <View style={styles.list}>
-        {projects.map(({id, customerName, roomName, siteRef, status}) => (
+      <ProjectList
+        items={projects}
+        renderItem={({id, customerName, roomName, siteRef, status}) => (
           <ListRow
             key={id}
             title={customerName}
@@ -42,8 +42,8 @@ function ProductInUseDialog({product, projects, onClose}) {
             trailing={<StatusBadge status={status} />}
             onPress={() => openProject(id)}
           />
-        ))}
-      </View>
+        )}
+      />
     </Dialog>
   );
 }

@@ -16,6 +16,7 @@ import strings from 'localization/en';
 import {selectProductEditConflicts} from 'store/catalogue/selectors';
 import {
   selectProducts,
+  selectProductsById,
   selectProjectsUsingProduct,
 } from 'store/records/selectors';
 import {selectIsReadOnly, selectUserId} from 'store/session/selectors';
@@ -84,11 +85,11 @@ function ProductActions({
 
 /**
  * The form for one product, under a heading that previews it; key it by the
- * product's id. `onDone` follows a save
- * (with the product) or a deletion, and `onClose` asks to leave without either.
+ * product's id. `onDone` follows a save (with the product) or a deletion, and
+ * `onClose` asks to leave without either.
  */
 export function ProductPanel({
-  product,
+  product: openedProduct,
   isNew,
   onDirtyChange,
   onDuplicate,
@@ -97,6 +98,9 @@ export function ProductPanel({
 }) {
   const store = useStore();
   const products = useSelector(selectProducts);
+  const product = useSelector(
+    state => selectProductsById(state)[openedProduct.id] ?? openedProduct,
+  );
   const isReadOnly = useSelector(selectIsReadOnly);
   const userId = useSelector(selectUserId);
   const isInUse = useSelector(
@@ -108,7 +112,9 @@ export function ProductPanel({
   const [pendingSave, setPendingSave] = useState(null);
   const form = useForm({
     resolver: zodResolver(createProductSchema(product, products)),
-    defaultValues: getFormValues(product),
+    // A sync or an import updates the fields that the user has not edited.
+    values: getFormValues(product),
+    resetOptions: {keepDirtyValues: true, keepErrors: true},
   });
   const {isDirty, isSubmitting} = form.formState;
   const values = useWatch({control: form.control});
@@ -158,7 +164,7 @@ export function ProductPanel({
             isNew={isNew}
             isGeneric={isGeneric}
             isSaving={isSubmitting}
-            onDuplicate={onDuplicate}
+            onDuplicate={() => onDuplicate(product)}
             onDelete={() => setIsDeleting(true)}
             onSave={isNew || isDirty ? submitForm : onClose}
           />

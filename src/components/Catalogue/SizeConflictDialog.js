@@ -4,6 +4,7 @@ import {Text} from 'common/Text/Text';
 import {PlanDrawing} from 'drawings/plan/PlanDrawing';
 import strings from 'localization/en';
 import {describeConflict} from '../Quote/describeConflict';
+import {ProjectList} from './ProjectList';
 import {styles} from './styles';
 
 const labels = strings.catalogue.sizeConflicts;
@@ -25,21 +26,24 @@ export function SizeConflictDialog({
       cancelLabel={strings.common.keepEditing}
       onConfirm={onConfirm}
       onCancel={onCancel}>
-      {affectedProjects.map(({project, design, conflicts}) => (
-        <View key={project.id} style={styles.affectedProject}>
-          <PlanDrawing isThumbnail design={design} {...PLAN_SIZE} />
-          <View style={styles.fill}>
-            <Text variant="label" weight="medium" numberOfLines={2}>
-              {project.customerName} · {project.roomName}
-            </Text>
-            {conflicts.map((conflict, index) => (
-              <Text key={index} variant="caption" color="error">
-                {describeConflict(design, conflict)}
+      <ProjectList
+        items={affectedProjects}
+        renderItem={({project, design, conflicts}) => (
+          <View key={project.id} style={styles.affectedProject}>
+            <PlanDrawing isThumbnail design={design} {...PLAN_SIZE} />
+            <View style={styles.fill}>
+              <Text variant="label" weight="medium" numberOfLines={2}>
+                {project.customerName} · {project.roomName}
               </Text>
-            ))}
+              {conflicts.map((conflict, index) => (
+                <Text key={index} variant="caption" color="error">
+                  {describeConflict(design, conflict)}
+                </Text>
+              ))}
+            </View>
           </View>
-        </View>
-      ))}
+        )}
+      />
     </ConfirmDialog>
   );
 }

@@ -18,7 +18,7 @@ export const FINISHES = {
 };
 
 /** The finish ids that a shape offers, by its `finishGroup`. The first is the default. */
-export const FINISH_GROUPS = {
+const FINISH_GROUPS = {
   ceramic: ['white', 'stoneGrey', 'anthracite'],
   furniture: ['naturalOak', 'walnut', 'mattWhite', 'sage', 'navy'],
   metal: ['chrome', 'brushedBrass', 'brushedNickel', 'mattBlack'],

@@ -1,7 +1,7 @@
 import {resolveDesign} from '../design';
 import {createId, getGenericProductId} from '../ids';
 import {findDistinctConflicts} from '../pricing/orderProblems';
-import {getCategoryShapes} from './shapes';
+import {getCategoryShapes, getShape} from './shapes';
 
 /** The fields of a product that follow from its shape. */
 export function getShapeDefaults(shape) {
@@ -59,6 +59,17 @@ export function findProductWithSameCode(products, {id, code, supplier}) {
   return code === '' ? null : (products.find(isMatch) ?? null);
 }
 
+/** True when an edit changes the space that the product's placements occupy. */
+export function isResized(product, editedProduct) {
+  return (
+    product.category !== 'tile' &&
+    (getShape(product) !== getShape(editedProduct) ||
+      ['widthMm', 'depthMm', 'heightMm'].some(
+        name => product[name] !== editedProduct[name],
+      ))
+  );
+}
+
 /** Returns the design with `product` edited, and the conflicts that the edit adds to it. */
 export function previewProductEdit(design, product) {
   const editedDesign = resolveDesign({
@@ -68,12 +79,15 @@ export function previewProductEdit(design, product) {
       [product.id]: {value: product},
     }),
   });
+  const conflicts = findDistinctConflicts(editedDesign);
   const knownKeys = new Set(
-    findDistinctConflicts(design).map(conflict => JSON.stringify(conflict)),
+    (conflicts.length > 0 ? findDistinctConflicts(design) : []).map(conflict =>
+      JSON.stringify(conflict),
+    ),
   );
   return {
     design: editedDesign,
-    conflicts: findDistinctConflicts(editedDesign).filter(
+    conflicts: conflicts.filter(
       conflict => !knownKeys.has(JSON.stringify(conflict)),
     ),
   };

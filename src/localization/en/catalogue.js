@@ -23,6 +23,7 @@ export default {
   formatSource: ({code, supplier, clientModifiedAt}) =>
     [code, supplier].filter(Boolean).join(' · ') ||
     (clientModifiedAt === 0 ? 'Generic shape' : 'No code'),
+  formatMoreProjects: count => `And ${formatCount(count, 'more project')}.`,
   add: 'Add',
   addProduct: 'Add product',
   importPriceList: 'Import a price list',
