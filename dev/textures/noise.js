@@ -26,7 +26,7 @@ export function wrapIndex(index, period) {
   return ((index % period) + period) % period;
 }
 
-export function interpolate(start, end, fraction) {
+export function interpolateValue(start, end, fraction) {
   return start + (end - start) * fraction;
 }
 
@@ -51,17 +51,17 @@ export function sampleNoise(u, v, frequencyU, frequencyV, seed) {
     return gradient.x * (x - cornerX) + gradient.y * (y - cornerY);
   };
   const weightX = smoothStep(0, 1, x - column);
-  const top = interpolate(
+  const top = interpolateValue(
     sampleCorner(column, row),
     sampleCorner(column + 1, row),
     weightX,
   );
-  const bottom = interpolate(
+  const bottom = interpolateValue(
     sampleCorner(column, row + 1),
     sampleCorner(column + 1, row + 1),
     weightX,
   );
-  return 1.5 * interpolate(top, bottom, smoothStep(0, 1, y - row));
+  return 1.5 * interpolateValue(top, bottom, smoothStep(0, 1, y - row));
 }
 
 /** Sums octaves of gradient noise; a higher gain is rougher. */

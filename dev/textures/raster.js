@@ -1,5 +1,5 @@
 /** A raster is a square Float32Array of sRGB triples from 0 to 255 that wraps at its edges. */
-import {interpolate, smoothStep, wrapIndex} from './noise';
+import {interpolateValue, smoothStep, wrapIndex} from './noise';
 
 export const RASTER_SIZE_PX = 1024;
 
@@ -10,7 +10,7 @@ export function parseColour(hex) {
 export function mixColours(start, end, fraction) {
   const weight = Math.min(1, Math.max(0, fraction));
   return start.map((channel, index) =>
-    interpolate(channel, end[index], weight),
+    interpolateValue(channel, end[index], weight),
   );
 }
 
@@ -96,7 +96,10 @@ export function scatterChips(
   {count, radiiPx, colours, opacity = 1, occupancy, getShade = () => 1},
 ) {
   for (let attempt = 0; attempt < count; attempt++) {
-    const chip = createChip(random, interpolate(...radiiPx, random() ** 2));
+    const chip = createChip(
+      random,
+      interpolateValue(...radiiPx, random() ** 2),
+    );
     const colour = scaleColour(
       parseColour(colours[Math.floor(random() * colours.length)]),
       0.95 + 0.1 * random(),

@@ -65,7 +65,7 @@ function Cell({field, hasUnitColumn, ...rowProps}) {
       return <Description line={line} details={[detail]} />;
     case 'code':
       return (
-        <Text variant="caption" color="textSecondary" numberOfLines={2}>
+        <Text variant="caption" color="textSecondary">
           {line.code}
         </Text>
       );

@@ -46,7 +46,7 @@ export function PreviewList({preview, isLoading, header}) {
   return (
     <FlatList
       data={rows}
-      keyExtractor={row => `${outcome}:${row.rowNumber}`}
+      keyExtractor={(row, index) => `${outcome}:${index}`}
       renderItem={({item}) => <Row row={item} />}
       keyboardShouldPersistTaps="handled"
       windowSize={7}

@@ -26,13 +26,13 @@ function getCutKind({contour, holes}) {
  */
 export function describePiece(piece, pattern) {
   const angleDeg = pattern.layout === 'herringbone' ? 0 : pattern.angleDeg;
-  const turn = localPolygon =>
+  const rotatePolygon = localPolygon =>
     mapPolygon(localPolygon, point => rotateVector(point, angleDeg));
-  const polygon = turn(getLocalPolygon(piece));
+  const polygon = rotatePolygon(getLocalPolygon(piece));
   const {minX, minY, maxX, maxY} = getBounds(polygon.contour);
   return {
     polygon,
-    tilePolygon: turn(
+    tilePolygon: rotatePolygon(
       getLocalPolygon({tile: piece.tile, polygon: getTilePolygon(piece.tile)}),
     ),
     widthMm: Math.round(maxX - minX),

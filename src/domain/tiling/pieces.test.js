@@ -30,18 +30,24 @@ const PROPERTY_OPTIONS = {seed: 6, numRuns: 25};
 // Clipping rounds to 0.01 mm, and a boundary within 0.05 mm of a tile's edge does not cut it.
 const RELATIVE_AREA_TOLERANCE = 2e-4;
 
-const integer = (min, max) => fc.integer({min, max});
+const buildIntegerArbitrary = (min, max) => fc.integer({min, max});
 
 const roomArbitrary = fc.oneof(
   fc
-    .tuple(integer(1500, 2600), integer(1200, 2200))
+    .tuple(buildIntegerArbitrary(1500, 2600), buildIntegerArbitrary(1200, 2200))
     .map(([width, depth]) => ({wallLengthsMm: [width, depth, width, depth]})),
-  fc.tuple(integer(1800, 2600), integer(500, 1100)).map(([side, arm]) => ({
-    wallLengthsMm: [side, arm, side - arm, side - arm, arm, side],
-    wallAnglesDeg: [90, 90, 270, 90, 90, 90],
-  })),
   fc
-    .tuple(integer(1500, 2600), integer(84, 96), integer(84, 96))
+    .tuple(buildIntegerArbitrary(1800, 2600), buildIntegerArbitrary(500, 1100))
+    .map(([side, arm]) => ({
+      wallLengthsMm: [side, arm, side - arm, side - arm, arm, side],
+      wallAnglesDeg: [90, 90, 270, 90, 90, 90],
+    })),
+  fc
+    .tuple(
+      buildIntegerArbitrary(1500, 2600),
+      buildIntegerArbitrary(84, 96),
+      buildIntegerArbitrary(84, 96),
+    )
     .map(([width, firstDeg, secondDeg]) => ({
       wallLengthsMm: [width, 1700, width, 1700],
       wallAnglesDeg: [firstDeg, secondDeg, 90, 90],
@@ -53,24 +59,24 @@ function createDesignArbitrary(layout, jointArbitrary) {
     .record({
       room: roomArbitrary,
       tile: fc.record({
-        tileWidthMm: integer(120, 1200),
-        tileHeightMm: integer(120, 600),
+        tileWidthMm: buildIntegerArbitrary(120, 1200),
+        tileHeightMm: buildIntegerArbitrary(120, 600),
       }),
       area: fc.record({
         jointMm: jointArbitrary,
         orientation: fc.constantFrom('horizontal', 'vertical'),
         bondOffset: fc.constantFrom('half', 'third'),
-        shiftXMm: integer(-300, 300),
-        toHeightMm: integer(900, 2400),
+        shiftXMm: buildIntegerArbitrary(-300, 300),
+        toHeightMm: buildIntegerArbitrary(900, 2400),
       }),
       window: fc.record({
-        offsetMm: integer(0, 400),
-        widthMm: integer(100, 600),
-        sillMm: integer(0, 1400),
+        offsetMm: buildIntegerArbitrary(0, 400),
+        widthMm: buildIntegerArbitrary(100, 600),
+        sillMm: buildIntegerArbitrary(0, 1400),
       }),
       boxing: fc.record({
-        offsetMm: integer(1000, 1250),
-        heightMm: integer(300, 2400),
+        offsetMm: buildIntegerArbitrary(1000, 1250),
+        heightMm: buildIntegerArbitrary(300, 2400),
       }),
     })
     .map(({room, tile, area, window, boxing}) =>
