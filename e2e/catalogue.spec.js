@@ -1,4 +1,4 @@
-import {chooseFile, getProductCard} from './steps/catalogue';
+import {buildXlsxFile, chooseFile, getProductCard} from './steps/catalogue';
 import {expect, test} from './support/fixtures';
 
 test('a product photo taken offline reaches a second device', async ({
@@ -30,4 +30,36 @@ test('a product photo taken offline reaches a second device', async ({
   await expect(
     getProductCard(secondApp, 'Handmade green').locator('img'),
   ).toHaveAttribute('src', /^blob:/);
+});
+
+test('the chosen sheet of a workbook is imported under its own headings', async ({
+  app,
+  account,
+}) => {
+  const workbook = await buildXlsxFile({
+    Cover: [['Sample Supplies'], ['Prices from January']],
+    Baths: [
+      ['Code', 'Name', 'Price'],
+      ['B1', 'Steel bath', 199],
+      ['B2', 'Stone bath', 899],
+    ],
+    Taps: [
+      ['Brassware'],
+      ['Price', 'Description', 'Code'],
+      [84.5, 'Swan basin tap', 'T1'],
+    ],
+  });
+  await app.signIn(account);
+  await app.openView('Catalogue');
+  await app.tap('Import a price list');
+  await chooseFile(app, 'Choose a file', workbook);
+  await app.fill('Supplier', 'Sample Supplies');
+  await app.getButton('Import 2 products').waitFor();
+
+  await app.page.getByLabel('Sheet').selectOption('Taps');
+  await app.tap('Import 1 product');
+  await app.tap('Open the catalogue');
+  await app.tap('Tap');
+
+  await expect(getProductCard(app, 'Swan basin tap')).toContainText('£84.50');
 });

@@ -29,6 +29,10 @@ test('catalogue', async ({app, account, saveScreenshot}) => {
   await app.tap('Save anyway');
   await app.tap('Tiles');
   await saveScreenshot('catalogue-tiles');
+  const search = app.getByRole('searchbox', 'Search name, code or supplier');
+  await search.fill('Bidet');
+  await saveScreenshot('catalogue-no-matches');
+  await search.fill('');
   await app.tap('Add product');
   await app.tap('Save product');
   await saveScreenshot('catalogue-new');

@@ -1,3 +1,8 @@
+import {createRequire} from 'node:module';
+import path from 'node:path';
+
+const requireFromServer = createRequire(path.resolve('server/package.json'));
+
 /** Adds a product from the Catalogue screen. `fields` maps field labels to text. */
 export async function addProduct(app, category, fields) {
   await app.tap(category);
@@ -30,5 +35,20 @@ export function buildCsvFile(lines) {
     name: 'prices.csv',
     mimeType: 'text/csv',
     buffer: Buffer.from(lines.join('\r\n')),
+  };
+}
+
+/** `rowsBySheetName` maps each sheet's name to its rows of cell values. */
+export async function buildXlsxFile(rowsBySheetName) {
+  const writeExcelFile = requireFromServer('write-excel-file/node');
+  const sheets = Object.entries(rowsBySheetName).map(([sheet, data]) => ({
+    sheet,
+    data,
+  }));
+  return {
+    name: 'prices.xlsx',
+    mimeType:
+      'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
+    buffer: await writeExcelFile(sheets).toBuffer(),
   };
 }
