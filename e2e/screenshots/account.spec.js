@@ -27,6 +27,10 @@ test('sign-in and password reset', async ({app, account, saveScreenshot}) => {
   await app.tap('Send code');
   await app.getField('Code').waitFor();
   await saveScreenshot('reset-confirm');
+  await app.tap('Back to sign in');
+  await app.tap('Set up your account');
+  await app.tap('Save password and sign in');
+  await saveScreenshot('account-setup');
 });
 
 test('subscription gate', async ({app, account, saveScreenshot}) => {
@@ -80,10 +84,44 @@ test('settings and banners', async ({app, account, saveScreenshot}) => {
 
   // The browser stays online, because the preview loads its textures from Metro.
   await app.page.evaluate(() => window.services.network.setIsOnline(false));
-  await advanceClock(app, 30);
   await app.openView('Projects');
+  await saveScreenshot('projects-grace');
+  await advanceClock(app, 30);
   await saveScreenshot('banner-grace');
   await advanceClock(app, 50);
   await app.openProject();
   await saveScreenshot('banner-read-only');
+});
+
+test('device storage failures', async ({app, account, saveScreenshot}) => {
+  await app.signIn(account);
+  await app.openView('Settings');
+  await app.page.evaluate(() => {
+    const {network, storage} = window.services;
+    network.setIsOnline(false);
+    storage.setItem = () => Promise.reject(new Error('Disk full'));
+  });
+  await app.fill(
+    'Company name',
+    '株式会社さくら浴室 Ванные комнаты '.repeat(4),
+  );
+  await app.getText('Changes not saved').waitFor();
+  await saveScreenshot('banner-save-failed');
+
+  await app.tap('Sign out');
+  await saveScreenshot('sign-out-unsaved');
+  await app.page
+    .getByRole('dialog')
+    .getByRole('button', {name: 'Sign out'})
+    .tap();
+  await app.page.evaluate(() => {
+    const {network, storage} = window.services;
+    network.setIsOnline(true);
+    storage.getAllKeys = () => Promise.reject(new Error('I/O error'));
+  });
+  await app.fill('E-mail', account.email);
+  await getPasswordField(app).fill(account.password);
+  await app.tap('Sign in');
+  await app.getButton('Try again').waitFor();
+  await saveScreenshot('load-failed');
 });

@@ -100,9 +100,7 @@ test('the first day of grace shows the time left without a banner', async () => 
   services.clock.advance(1.5 * HOUR_MS);
   await act(async () => services.appState.setIsActive(true));
 
-  expect(
-    screen.getByText(/without a connection for 70 hours/),
-  ).toBeOnTheScreen();
+  expect(screen.getByText('70 hours left offline')).toBeOnTheScreen();
   expect(screen.queryByRole('alert')).toBeNull();
 });
 

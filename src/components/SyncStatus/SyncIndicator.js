@@ -16,7 +16,7 @@ import {
   selectSyncStatus,
 } from 'store/sync/selectors';
 import {colors} from 'theme';
-import {styles} from './styles';
+import {INDICATOR_ICON_SIZE, styles} from './styles';
 
 const APPEARANCES = {
   saveFailed: {Icon: TriangleAlert, color: 'error'},
@@ -41,7 +41,7 @@ function GraceTimeLeft() {
     return null;
   }
   return (
-    <Text variant="caption" color="textSecondary">
+    <Text variant="caption" color="textSecondary" style={styles.timeLeft}>
       {strings.account.subscription.graceTimeLeft(access.remainingMs)}
     </Text>
   );
@@ -60,7 +60,11 @@ export function SyncIndicator({isCompact = false}) {
   return (
     <>
       <View style={[styles.indicator, isCompact && styles.shortIndicator]}>
-        <Icon size={16} color={colors[color]} style={styles.icon} />
+        <Icon
+          size={INDICATOR_ICON_SIZE}
+          color={colors[color]}
+          style={styles.icon}
+        />
         <Text
           variant={isCompact ? 'caption' : 'label'}
           color={color}

@@ -122,8 +122,7 @@ export default {
     lastChecked: time => `Last checked ${time}.`,
     graceUnchecked: remainingMs =>
       `We can’t check your subscription right now. You can keep editing for ${formatTimeLeft(remainingMs)}.`,
-    graceTimeLeft: remainingMs =>
-      `You can work without a connection for ${formatTimeLeft(remainingMs)}.`,
+    graceTimeLeft: remainingMs => `${formatTimeLeft(remainingMs)} left offline`,
     graceExpired: remainingMs =>
       `Your subscription is due for renewal. You can keep editing for ${formatTimeLeft(remainingMs)}.`,
     readOnly:
