@@ -15,6 +15,7 @@ const MAXIMUM_TILES_PER_BOX = 10_000;
 // A spreadsheet turns a long number into 5.01E+12, and a code such as 10-12 into a date.
 const DAMAGED_CODE = /^\d([.,]\d+)?e\+\d+$|^\d{4}-\d\d-\d\dT[\d:.]+Z$/i;
 
+const MINOR_CURRENCY_UNIT = /\b(pence|cents?|gbx)\b|\((p|ct)\)/i;
 const PRICE_PER_QUANTITY = /\bper (10+|hundred|thousand|dozen)\b/i;
 
 /** Products match on supplier and code, in any letter case. */
@@ -78,6 +79,7 @@ function checkPriceMeaning(priceCell, table) {
   const currency = detectCurrency([priceCell, table.priceHeading]);
   if (
     table.hasOtherPriceKind ||
+    MINOR_CURRENCY_UNIT.test(table.priceHeading) ||
     (currency && table.fileCurrency && currency !== table.fileCurrency)
   ) {
     throw new RowError('invalidPrice', `${table.priceHeading}: ${priceCell}`);

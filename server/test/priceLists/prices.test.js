@@ -85,6 +85,15 @@ test('a price for a hundred is not taken for the price of one', async () => {
   ]);
 });
 
+test.each(['Price (pence)', 'Price (p)', 'Price in cents'])(
+  'a price under "%s" is not taken for whole pounds or euros',
+  async heading => {
+    expect((await previewRow({[heading]: '11900'})).skipped).toMatchObject([
+      {reason: 'invalidPrice', value: `${heading}: 11900`},
+    ]);
+  },
+);
+
 describe('tax and markup', () => {
   test.each([
     [{'Price incl. 20% VAT': '120'}, true],
