@@ -1,3 +1,5 @@
+import {formatISO} from 'date-fns/formatISO';
+
 /**
  * Returns `quote` with the status 'quoted' or 'finalised' and a snapshot. A
  * quote that already has a snapshot keeps it, so finalising never changes the
@@ -11,11 +13,12 @@
  * @param {number} issue.timeMs
  */
 export function issueQuote(quote, {status, document, designRevisions, timeMs}) {
-  const issuedAt = new Date(timeMs).toISOString();
+  // Keeps the device's UTC offset, so that the printed date is the one shown here.
+  const issuedAt = formatISO(timeMs);
   return {
     ...quote,
     status,
-    finalisedAt: status === 'finalised' ? issuedAt : null,
+    finalisedAt: status === 'finalised' ? new Date(timeMs).toISOString() : null,
     designRevisions,
     snapshot: quote.snapshot ?? {issuedAt, ...document},
   };
