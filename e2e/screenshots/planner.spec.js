@@ -46,6 +46,9 @@ test('furnished plan', async ({app, account, saveScreenshot}) => {
   await app.getField('From back wall').fill('300');
   await saveScreenshot('planner-refused-value');
   await app.getField('From back wall').blur();
+  await app.getButton('Basin').last().tap();
+  await app.getButton('Separate from the vanity').scrollIntoViewIfNeeded();
+  await saveScreenshot('planner-child');
   await app.tap('Close');
   await selectPlanItem(app, 'wcWallHung');
   await saveScreenshot('planner-door-swing');

@@ -1,6 +1,8 @@
 import {expect} from '../support/fixtures';
 import {getPoint} from '../support/touch';
 
+const REST_DURATION_MS = 100;
+
 export function getPlanItem(app, shapeId) {
   return app.page
     .getByTestId('plan-drawing')
@@ -49,7 +51,11 @@ export async function dragCard(
   // The path starts vertically, since a sideways swipe scrolls the drawer.
   await app.drag(start, target, {
     easeX: fraction => fraction ** 2,
-    beforeRelease,
+    async beforeRelease() {
+      // A release in motion is a fling, after which Chromium can discard the next tap.
+      await app.page.waitForTimeout(REST_DURATION_MS);
+      await beforeRelease?.();
+    },
   });
 }
 
