@@ -23,7 +23,7 @@ import {SortableTableHeader} from './TableHeader';
 import {TableFooter, TableRow} from './TableRow';
 
 const PART_COLUMNS = [
-  {...COLUMNS.code, width: 104},
+  COLUMNS.code,
   COLUMNS.description,
   COLUMNS.quantity,
   COLUMNS.unit,

@@ -3,15 +3,17 @@ import {View} from 'react-native';
 import {useSelector} from 'react-redux';
 import {Text} from 'common/Text/Text';
 import {Touchable} from 'common/Touchable/Touchable';
+import {useLayout} from 'hooks/useLayout';
 import strings from 'localization/en';
 import {selectProductsById} from 'store/records/selectors';
-import {colors} from 'theme';
+import {colors, sizes} from 'theme';
 import {ProductPicture} from '../ProductCard/ProductPicture';
 import {getCellStyle} from './columns';
 import {styles} from './styles';
 import {useIsTableStacked} from './useIsTableStacked';
 
 const NO_VALUE = '–';
+const MIN_ILLUSTRATED_TABLE_WIDTH = 720;
 
 function LinePicture({productId}) {
   const product = useSelector(state => selectProductsById(state)[productId]);
@@ -24,10 +26,18 @@ function LinePicture({productId}) {
   );
 }
 
+/** On a small tablet the columns leave no room for a picture beside the description. */
+function useHasPictures() {
+  const {width, hasSidePanel} = useLayout();
+  const tableWidth = width - sizes.rail - (hasSidePanel ? sizes.panel : 0);
+  return useIsTableStacked() || tableWidth >= MIN_ILLUSTRATED_TABLE_WIDTH;
+}
+
 function Description({line, details}) {
+  const hasPictures = useHasPictures();
   return (
     <>
-      <LinePicture productId={line.productId} />
+      {hasPictures && <LinePicture productId={line.productId} />}
       <View style={styles.description}>
         <Text variant="label" weight="medium">
           {line.description}
@@ -65,7 +75,7 @@ function Cell({field, hasUnitColumn, ...rowProps}) {
       return <Description line={line} details={[detail]} />;
     case 'code':
       return (
-        <Text variant="caption" color="textSecondary">
+        <Text variant="caption" color="textSecondary" style={styles.code}>
           {line.code}
         </Text>
       );

@@ -1,5 +1,4 @@
 import strings from 'localization/en';
-import {spacing} from 'theme';
 
 function defineColumn(field, options) {
   return {field, title: strings.parts.columns[field], ...options};
@@ -7,18 +6,17 @@ function defineColumn(field, options) {
 
 /** A column without a `width` takes the remaining space. */
 export const COLUMNS = {
-  code: defineColumn('code', {width: 84}),
+  code: defineColumn('code', {width: 76}),
   description: defineColumn('description'),
-  quantity: defineColumn('quantity', {width: 80, isNumeric: true}),
-  unit: defineColumn('unit', {width: 64, marginLeft: spacing.lg}),
-  unitPrice: defineColumn('unitPrice', {width: 92, isNumeric: true}),
-  lineTotal: defineColumn('lineTotal', {width: 100, isNumeric: true}),
+  quantity: defineColumn('quantity', {width: 76, isNumeric: true}),
+  unit: defineColumn('unit', {width: 48}),
+  unitPrice: defineColumn('unitPrice', {width: 84, isNumeric: true}),
+  lineTotal: defineColumn('lineTotal', {width: 92, isNumeric: true}),
 };
 
-export function getCellStyle({width, marginLeft, isNumeric}) {
+export function getCellStyle({width, isNumeric}) {
   return {
     ...(width ? {width} : {flex: 1}),
-    marginLeft,
     justifyContent: isNumeric ? 'flex-end' : 'flex-start',
   };
 }

@@ -23,6 +23,7 @@ export const styles = StyleSheet.create({
   },
   cell: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
   description: {flex: 1},
+  code: {maxWidth: '100%'},
   picture: {width: 48, height: 38, borderRadius: radii.small},
   placeholderPicture: {
     alignItems: 'center',

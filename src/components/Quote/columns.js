@@ -7,10 +7,10 @@ export function buildColumns(
   unitPriceTitle = COLUMNS.unitPrice.title,
 ) {
   return [
-    {...COLUMNS.code, width: 72},
+    COLUMNS.code,
     {...COLUMNS.description, title: descriptionTitle},
     COLUMNS.quantity,
-    {...COLUMNS.unitPrice, title: unitPriceTitle, width: 84},
-    {...COLUMNS.lineTotal, title: strings.quote.lineTotal, width: 92},
+    {...COLUMNS.unitPrice, title: unitPriceTitle},
+    {...COLUMNS.lineTotal, title: strings.quote.lineTotal},
   ];
 }
