@@ -35,7 +35,7 @@ function LegendEntry({label, children}) {
   );
 }
 
-export function Legend({product}) {
+export function Legend({product, style}) {
   const tile = (
     <Rect
       {...SWATCH}
@@ -44,7 +44,7 @@ export function Legend({product}) {
     />
   );
   return (
-    <View style={styles.legend}>
+    <View style={[styles.legend, style]}>
       <LegendEntry label={strings.tiling.whole}>{tile}</LegendEntry>
       <LegendEntry label={strings.tiling.cut}>
         {tile}

@@ -46,7 +46,9 @@ function Toolbar({
           contentStyle={styles.surfaceChips}
         />
       </View>
-      {product && !isPhone && <Legend product={product} />}
+      {product && !isPhone && (
+        <Legend product={product} style={styles.toolbarLegend} />
+      )}
       <IconButton
         isOutlined
         icon={Share}

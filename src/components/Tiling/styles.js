@@ -16,6 +16,12 @@ export const styles = StyleSheet.create({
   },
   phoneToolbar: {gap: spacing.sm, paddingTop: spacing.sm},
   surfaceChips: {paddingHorizontal: spacing.lg},
+  toolbarLegend: {
+    paddingLeft: spacing.md,
+    paddingVertical: spacing.sm,
+    borderLeftWidth: 1,
+    borderLeftColor: colors.border,
+  },
   legend: {flexDirection: 'row', gap: spacing.md},
   legendEntry: {
     flexDirection: 'row',

@@ -13,7 +13,7 @@ import {fitRoomViewport} from '../room/roomViewport';
 import {isRectangle} from '../room/wallDimensions';
 
 export const FACE_GAP_MM = 180;
-const WALL_PADDING_PX = {top: 48, right: 28, bottom: 48, left: 76};
+const WALL_PADDING_PX = {top: 48, right: 28, bottom: 56, left: 76};
 const FLOOR_PADDING_PX = {top: 48, right: 72, bottom: 72, left: 48};
 // Every wall of an irregular room is dimensioned, so its cuts take a second row.
 const IRREGULAR_FLOOR_PADDING_PX = {...FLOOR_PADDING_PX, right: 88, bottom: 88};
