@@ -102,6 +102,12 @@ describe('a typed value', () => {
     expect(screen.getByRole('button', {name: 'Undo'})).toBeDisabled();
   });
 
+  test('that is refused leaves nothing to redo', async () => {
+    await renderPlanner({items: [BATH, WC]}, WITH_BATH_SELECTED);
+    await enterValue('From left wall', '650');
+    expect(screen.getByRole('button', {name: 'Redo'})).toBeDisabled();
+  });
+
   test('with a decimal point is refused and moves nothing', async () => {
     const {getItem} = await renderPlanner({items: [BATH]}, WITH_BATH_SELECTED);
     await enterValue('From left wall', '2.4');

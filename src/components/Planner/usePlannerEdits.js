@@ -4,7 +4,7 @@ import {useStore} from 'react-redux';
 import {findItem} from 'domain/placement/items';
 import {useServices} from 'hooks/useServices';
 import strings from 'localization/en';
-import {applyDesignEdit, undoDesignEdit} from 'store/design/actions';
+import {applyDesignEdit, revertDesignEdit} from 'store/design/actions';
 import {selectDesign} from 'store/design/selectors';
 
 /** How long a refused item stays red at the attempted position. */
@@ -72,7 +72,7 @@ export function usePlannerEdits(projectId) {
       typedStepRef.current = null;
       setAttempt(null);
       if (typedStep && getRevision(typedStep.itemId) === typedStep.revision) {
-        store.dispatch(undoDesignEdit(projectId));
+        store.dispatch(revertDesignEdit(projectId));
       }
     }
 

@@ -12,3 +12,6 @@ export const undoDesignEdit = createAction('design/undoEdit');
 
 /** The payload is the project id. */
 export const redoDesignEdit = createAction('design/redoEdit');
+
+/** An undo that cannot be redone, for a provisional edit. The payload is the project id. */
+export const revertDesignEdit = createAction('design/revertEdit');

@@ -11,7 +11,12 @@ import {
   selectQuote,
 } from '../records/selectors';
 import {listEffectiveChanges} from '../records/stamping';
-import {applyDesignEdit, redoDesignEdit, undoDesignEdit} from './actions';
+import {
+  applyDesignEdit,
+  redoDesignEdit,
+  revertDesignEdit,
+  undoDesignEdit,
+} from './actions';
 import {addUndoStep, moveHistoryStep} from './slice';
 
 function addParentIds({type, id, record}, projectId, roomId) {
@@ -115,6 +120,8 @@ export function createDesignMiddleware({notifier}) {
           return applyEdit(action.payload);
         case undoDesignEdit.type:
           return replayStep(action.payload, 'undoSteps', 'redoSteps');
+        case revertDesignEdit.type:
+          return replayStep(action.payload, 'undoSteps', null);
         case redoDesignEdit.type:
           return replayStep(action.payload, 'redoSteps', 'undoSteps');
         default:

@@ -23,10 +23,13 @@ const historySlice = createSlice({
       history.redoSteps = [];
       history.mergeKey = mergeKey;
     },
+    /** A null `to` discards the step. */
     moveHistoryStep(state, {payload: {projectId, from, to, step}}) {
       const history = state[projectId];
       history[from].pop();
-      history[to].push(step);
+      if (to) {
+        history[to].push(step);
+      }
       history.mergeKey = null;
     },
   },
