@@ -1,6 +1,7 @@
 import {getShapeById, OBSTACLE_SHAPE} from 'domain/catalogue/shapes';
 import {resolveDesign} from 'domain/design';
 import {createId, getRoomId} from 'domain/ids';
+import {getNearestRotation, getWallAngle} from 'domain/placement/frame';
 import {getRoomOutline} from 'domain/room/outline';
 
 const OPENING_DEFAULTS = {
@@ -59,9 +60,6 @@ function buildPlacements(itemSpecs, room, findProductId) {
   return itemSpecs.map(
     ({shapeId, wall, offsetMm, gapMm = 0, parent, ...fields}, index) => {
       const {id: wallId, start, direction, inwardNormal} = walls[wall];
-      const quarterTurnCount = Math.round(
-        Math.atan2(direction.y, direction.x) / (Math.PI / 2),
-      );
       return {
         ...buildChildFields(room),
         id: ids[index],
@@ -72,7 +70,7 @@ function buildPlacements(itemSpecs, room, findProductId) {
         yMm: Math.round(
           start.y + direction.y * offsetMm + inwardNormal.y * gapMm,
         ),
-        rotation: ((quarterTurnCount + 4) % 4) * 90,
+        rotation: getNearestRotation(getWallAngle(walls[wall])),
         finish: null,
         mountingHeightMm: (getShapeById(shapeId) ?? OBSTACLE_SHAPE)
           .mountingHeightMm,

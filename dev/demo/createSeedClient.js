@@ -1,16 +1,6 @@
 import axios from 'axios';
+import {RECORD_PATHS} from 'api/endpoints';
 import {getQuoteId} from 'domain/ids';
-
-const PATH_BY_RECORD_TYPE = {
-  product: '/products',
-  project: '/projects',
-  room: '/rooms',
-  opening: '/openings',
-  placement: '/placements',
-  tileArea: '/tile-areas',
-  quote: '/quotes',
-  renderImage: '/images',
-};
 
 const SEED_DEVICE_ID = '0d3e0000-0000-4000-8000-0000000000de';
 
@@ -27,7 +17,7 @@ export async function createSeedClient(apiUrl, {email, password}) {
 
   async function putRecords(type, records, clientModifiedAt = Date.now()) {
     for (const record of records) {
-      await http.put(`${PATH_BY_RECORD_TYPE[type]}/${record.id}`, {
+      await http.put(`${RECORD_PATHS[type]}/${record.id}`, {
         ...record,
         clientModifiedAt,
         deviceId: SEED_DEVICE_ID,

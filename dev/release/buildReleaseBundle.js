@@ -63,7 +63,9 @@ export async function buildReleaseBundle(platform, apiUrl) {
 /** Compiles a bundle with hermesc, and resolves to the bytecode. */
 export async function compileBytecode(bundlePath) {
   const compilerDirectory = path.dirname(
-    require.resolve('hermes-compiler/package.json'),
+    require.resolve('hermes-compiler/package.json', {
+      paths: [path.dirname(require.resolve('react-native/package.json'))],
+    }),
   );
   const bytecodePath = `${bundlePath}.hbc`;
   await runFile(

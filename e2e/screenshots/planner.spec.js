@@ -1,4 +1,3 @@
-import {getNearestRotation} from 'domain/placement/frame';
 import {CHAMFERED} from '../../dev/testing/placementSupport';
 import {advanceClock} from '../steps/account';
 import {
@@ -31,9 +30,7 @@ const LARGE_ROOM = {
     {shapeId: 'wcCloseCoupled', wall: 2 * index + 1, offsetMm: 400},
     {shapeId: 'toiletRollHolder', wall: 2 * index + 1, offsetMm: 900},
     {shapeId: 'baseCabinet', wall: 2 * index, offsetMm: 300, gapMm: 900},
-  ])
-    .flat()
-    .map(item => ({...item, rotation: getNearestRotation(15 * item.wall)})),
+  ]).flat(),
 };
 
 test('furnished plan', async ({app, account, saveScreenshot}) => {

@@ -10,7 +10,7 @@ import {createClient} from './client';
 // A sync page, an image or a price list can take this long on a weak signal.
 const TRANSFER_OPTIONS = {timeout: 120000};
 
-const RECORD_PATHS = {
+export const RECORD_PATHS = {
   product: '/products',
   project: '/projects',
   room: '/rooms',
