@@ -58,7 +58,7 @@ export function getBoundsCorners({minX, minY, maxX, maxY}) {
 }
 
 /** Rounded, so that a 45° wall gives the same rotation and skew on every device. */
-function getWallAngle(wall) {
+export function getWallAngle(wall) {
   'worklet';
   return (
     Math.round(getVectorAngle(wall.direction) * ANGLE_STEPS_PER_DEGREE) /
