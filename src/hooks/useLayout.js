@@ -2,7 +2,7 @@ import {useWindowDimensions} from 'react-native';
 
 const MIN_TABLET_WIDTH = 700;
 const MIN_TABLET_HEIGHT = 500;
-const MIN_SIDE_PANEL_WIDTH = 1000;
+const MIN_SIDE_PANEL_WIDTH = 940;
 
 /**
  * Classifies the current window, so that rotation and split view re-lay out.

@@ -9,7 +9,7 @@ import {fitElevation} from 'drawings/elevation/elevationLayout';
 import {getElevationBounds} from 'drawings/elevation/elevationViewport';
 import strings from 'localization/en';
 import {MOTION_DURATION_MS} from 'theme';
-import {ZoomLayer} from '../Tiling/ZoomLayer';
+import {ZoomLayer} from '../Zoom/ZoomLayer';
 import {useZoom} from '../Zoom/useZoom';
 import {styles} from './styles';
 

@@ -24,7 +24,7 @@ import {
 import strings from 'localization/en';
 import {EdgeHandle} from './EdgeHandle';
 import {PieceCard} from './PieceCard';
-import {ZoomLayer} from './ZoomLayer';
+import {ZoomLayer} from '../Zoom/ZoomLayer';
 import {canvasStyles as styles} from './canvasStyles';
 
 function AreaHandles({editor, viewport, liveViewport}) {

@@ -4,13 +4,6 @@ import {colors, radii, shadows, sizes, spacing} from 'theme';
 export const canvasStyles = StyleSheet.create({
   fill: {flex: 1},
   canvas: {flex: 1, overflow: 'hidden'},
-  layer: {
-    position: 'absolute',
-    left: 0,
-    top: 0,
-    transformOrigin: '0 0',
-    pointerEvents: 'none',
-  },
   zoomControls: {
     position: 'absolute',
     left: spacing.sm,

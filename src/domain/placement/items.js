@@ -1,4 +1,8 @@
-import {OBSTACLE_SHAPE, getShape} from 'domain/catalogue/shapes';
+import {
+  OBSTACLE_SHAPE,
+  QUADRANT_SHAPE_IDS,
+  getShape,
+} from 'domain/catalogue/shapes';
 import {getFinishIds} from 'domain/catalogue/finishes';
 import {getBounds, offsetPolygon} from 'domain/geometry/polygon';
 import {TOLERANCE_MM, getUnitVector} from 'domain/geometry/vector';
@@ -10,7 +14,6 @@ import {
   toPlanPolygon,
 } from './frame';
 
-const QUADRANT_SHAPE_IDS = ['trayQuadrant', 'enclosureQuadrant'];
 const QUADRANT_RADIUS_RATIO = 0.6;
 const QUADRANT_SEGMENT_COUNT = 4;
 

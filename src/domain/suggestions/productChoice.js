@@ -72,12 +72,10 @@ function listOptions(ownProducts, genericProducts, baseCost) {
     );
   const genericCost = ownProducts.length > 0 ? GENERIC_COST : 0;
   return [
-    ...ownProducts
-      .slice(0, MAX_OWN_OPTION_COUNT)
-      .map((product, rank) => ({
-        product,
-        cost: baseCost + rank * OPTION_RANK_COST,
-      })),
+    ...ownProducts.slice(0, MAX_OWN_OPTION_COUNT).map((product, rank) => ({
+      product,
+      cost: baseCost + rank * OPTION_RANK_COST,
+    })),
     ...genericProducts
       .filter(generic => !hasOwnEquivalent(generic))
       .map((product, rank) => ({

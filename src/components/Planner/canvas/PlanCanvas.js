@@ -3,7 +3,7 @@ import {View} from 'react-native';
 import {GestureDetector} from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 import Svg from 'react-native-svg';
-import {ZoomLayer} from 'components/Tiling/ZoomLayer';
+import {ZoomLayer} from 'components/Zoom/ZoomLayer';
 import {getNextSelectedId} from 'domain/placement/hitTest';
 import {PlanLayers} from 'drawings/plan/PlanLayers';
 import {RefusalMarks, SelectionMarks} from 'drawings/plan/SelectionMarks';

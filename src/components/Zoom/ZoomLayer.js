@@ -1,6 +1,5 @@
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import Animated, {useAnimatedStyle} from 'react-native-reanimated';
-import {canvasStyles as styles} from './canvasStyles';
 
 /**
  * Shows children, which are drawn at `viewport`, at `liveViewport`. The inner
@@ -22,3 +21,13 @@ export function ZoomLayer({viewport, liveViewport, size, children}) {
     </Animated.View>
   );
 }
+
+const styles = StyleSheet.create({
+  layer: {
+    position: 'absolute',
+    left: 0,
+    top: 0,
+    transformOrigin: '0 0',
+    pointerEvents: 'none',
+  },
+});
