@@ -122,6 +122,20 @@ test('the view returns from the background on a new context, with the same camer
   await expectTilesAtCentre(app);
 });
 
+test('the view is drawn again after a native resize has cleared it', async ({
+  app,
+}) => {
+  const counter = await app.page.locator('canvas').evaluateHandle(canvas => {
+    const result = {frameCount: 0};
+    canvas.getContext('webgl2').endFrameEXP = () => result.frameCount++;
+    return result;
+  });
+  await app.page.setViewportSize({width: 720, height: 600});
+  await expect
+    .poll(() => counter.evaluate(({frameCount}) => frameCount))
+    .toBeGreaterThan(1);
+});
+
 test('leaving releases the GL context', async ({app}) => {
   const context = await app.page
     .locator('canvas')

@@ -1,5 +1,5 @@
 import {Canvas, useFrame, useThree} from '@react-three/fiber/native';
-import {memo, useEffect, useRef} from 'react';
+import {memo, useCallback, useEffect, useRef} from 'react';
 import {WebGLRenderer} from 'three';
 import {colors} from 'theme';
 import {isSameDescription} from '../description/isSameDescription';
@@ -13,6 +13,12 @@ const COLOURS = {
 
 /** Any priority above 0 replaces the library's own drawing. */
 const FRAME_PRIORITY = 1;
+
+/**
+ * A native GL view replaces its buffers some time after the layout event, and
+ * reports nothing. Android applies the new size only after one more frame.
+ */
+const RESIZE_REDRAW_DELAYS_MS = [150, 600];
 
 const plainRenderFunctions = new WeakMap();
 
@@ -61,20 +67,26 @@ function LiveScene({
     status: null,
   }).current;
 
-  useEffect(() => {
-    frame.isPaused = isPaused;
+  const requestFrame = useCallback(() => {
     frame.isDirty = true;
     invalidate();
-  }, [frame, invalidate, isPaused, description, size]);
+  }, [frame, invalidate]);
+
+  useEffect(() => {
+    frame.isPaused = isPaused;
+    requestFrame();
+  }, [frame, requestFrame, isPaused, description, size]);
 
   useEffect(
-    () =>
-      controller.subscribe(() => {
-        frame.isDirty = true;
-        invalidate();
-      }),
-    [controller, frame, invalidate],
+    () => controller.subscribe(requestFrame),
+    [controller, requestFrame],
   );
+
+  useEffect(() => {
+    const delaysMs = frame.live ? RESIZE_REDRAW_DELAYS_MS : [];
+    const timers = delaysMs.map(delayMs => setTimeout(requestFrame, delayMs));
+    return () => timers.forEach(clearTimeout);
+  }, [frame, requestFrame, size.width, size.height]);
 
   useEffect(
     () => () => {
