@@ -84,7 +84,8 @@ vec3 getFrostedView(vec2 uv, float height, float footprint) {
   vec4 broad = sampleSurfaceNoise(uv * 4.3 + uv.yx * vec2(1.7, -1.7));
   vec4 fine = sampleSurfaceNoise(uv * 12.0 + uv.yx * vec2(-6.0, 6.0));
   float grain = sampleSurfaceNoise(uv * 240.0).x * clamp(1.5 - footprint * 240.0, 0.0, 1.0);
-  float foliage = smoothstep(0.72, 0.1, height + 0.45 * broad.x + 0.16 * fine.x + 0.07 * grain);
+  // Negated, because smoothstep is undefined for edges in descending order.
+  float foliage = smoothstep(-0.72, -0.1, -(height + 0.45 * broad.x + 0.16 * fine.x + 0.07 * grain));
   vec3 leaves = vec3(0.37, 0.4, 0.29) * (1.0 + 0.7 * broad.y + 0.45 * fine.y);
   return mix(vec3(1.0), leaves, foliage) * (1.0 + 0.07 * grain);
 }
