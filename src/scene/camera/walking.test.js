@@ -19,10 +19,14 @@ test('the walk starts at eye height just inside the door, facing the room', () =
   });
 });
 
-test('the walk starts inside an L-shaped room without a door', () => {
+test.each([
+  ['without a door', []],
+  ['with a door beside the cut-out', [{type: 'door', wall: 2, offsetMm: 600}]],
+])('the walk starts inside an L-shaped room %s', (_, openings) => {
   const design = buildDemoDesign({
     wallLengthsMm: [3000, 1000, 2000, 2000, 1000, 3000],
     wallAnglesDeg: [90, 90, 270, 90, 90, 90],
+    openings,
   });
   expect(
     getClearance(getEntrancePose(design).position, design),

@@ -12,7 +12,7 @@ const BASIN_TOP_MM = 28;
 const PLINTH_HEIGHT_MM = 100;
 const PLINTH_RECESS_MM = 50;
 
-/** The distance from the fronts to the item's full depth, which the handles take. */
+/** The distance from the fronts to the item's depth. As in a catalogue, that depth excludes the handles. */
 const FRONT_INSET_MM = 6;
 const HANDLE_LENGTH_MM = 160;
 const WORKTOP_OPTIONS = {radius: 3, maxEdge: 45};
