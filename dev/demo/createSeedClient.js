@@ -1,6 +1,8 @@
+import {readFile} from 'node:fs/promises';
 import axios from 'axios';
+import sharp from 'sharp';
 import {RECORD_PATHS} from 'api/endpoints';
-import {getQuoteId} from 'domain/ids';
+import {createId, getQuoteId} from 'domain/ids';
 
 const SEED_DEVICE_ID = '0d3e0000-0000-4000-8000-0000000000de';
 
@@ -78,5 +80,43 @@ export async function createSeedClient(apiUrl, {email, password}) {
     }
   }
 
-  return {http, user: session.user, putRecords, putSettings, putProject};
+  /** Stores the JPEG at `filePath` in a project's gallery. */
+  async function putImage(
+    projectId,
+    filePath,
+    {createdAtMs, isApproved = false},
+  ) {
+    const id = createId();
+    const bytes = await readFile(filePath);
+    const {width, height} = await sharp(bytes).metadata();
+    const createdAt = new Date(createdAtMs).toISOString();
+    await http.post(`/projects/${projectId}/images`, bytes, {
+      params: {imageId: id},
+      headers: {'Content-Type': 'image/jpeg'},
+    });
+    await putRecords(
+      'renderImage',
+      [
+        {
+          id,
+          projectId,
+          createdAt,
+          widthPx: width,
+          heightPx: height,
+          approvedAt: isApproved ? createdAt : null,
+          method: 'pathTraced',
+        },
+      ],
+      createdAtMs,
+    );
+  }
+
+  return {
+    putImage,
+    http,
+    user: session.user,
+    putRecords,
+    putSettings,
+    putProject,
+  };
 }

@@ -1,3 +1,4 @@
+import path from 'node:path';
 import {milliseconds} from 'date-fns';
 import {createId} from 'domain/ids';
 import {buildPartLines} from 'domain/pricing/partLines';
@@ -38,6 +39,8 @@ const PROJECTS = [
   },
   {
     room: 'master',
+    // From `npm run still -- master --width 960`.
+    imageFileName: 'master.jpg',
     project: {
       customerName: 'Nowak',
       roomName: 'Main bathroom',
@@ -119,5 +122,12 @@ export async function seedDemoAccount(apiUrl, login) {
       quote: buildQuote(entry, design, settings, modifiedAt),
       modifiedAt,
     });
+    if (entry.imageFileName) {
+      await client.putImage(
+        design.projectId,
+        path.join(__dirname, entry.imageFileName),
+        {createdAtMs: modifiedAt, isApproved: true},
+      );
+    }
   }
 }

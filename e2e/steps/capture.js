@@ -1,6 +1,4 @@
-import {readFileSync} from 'node:fs';
 import path from 'node:path';
-import {createId} from 'domain/ids';
 import {ROOT_DIRECTORY} from '../../dev/stack/serverModule';
 
 /** Software rendering needs seconds even for this. */
@@ -31,26 +29,10 @@ export async function captureImage(app) {
 
 /** Stores `count` images for a project on the server, a minute apart. */
 export async function seedImages({client}, projectId, count) {
-  const bytes = readFileSync(
-    path.join(ROOT_DIRECTORY, 'docs/images/still.jpg'),
-  );
+  const filePath = path.join(ROOT_DIRECTORY, 'docs/images/still.jpg');
   for (let index = 0; index < count; index++) {
-    const id = createId();
-    const createdAt = new Date(Date.now() - index * 60000).toISOString();
-    await client.http.post(`/projects/${projectId}/images`, bytes, {
-      params: {imageId: id},
-      headers: {'Content-Type': 'image/jpeg'},
+    await client.putImage(projectId, filePath, {
+      createdAtMs: Date.now() - index * 60000,
     });
-    await client.putRecords('renderImage', [
-      {
-        id,
-        projectId,
-        createdAt,
-        widthPx: 1600,
-        heightPx: 1200,
-        approvedAt: null,
-        method: 'pathTraced',
-      },
-    ]);
   }
 }
