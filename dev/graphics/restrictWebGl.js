@@ -133,6 +133,16 @@ function restrictTransfers(prototype) {
   });
 }
 
+// A browser renames identifiers before compiling; a device's driver gets the source as written.
+function restrictShaders(prototype) {
+  wrapMethod(prototype, 'shaderSource', (gl, args, callOriginal) => {
+    if (/\.length\b(?!\s*\()/.test(args[1])) {
+      throwUnsupported('a struct member named length, on some drivers');
+    }
+    callOriginal(...args);
+  });
+}
+
 /** Logs the context's pending GL error, if it has one. */
 export function reportGlError(gl) {
   const code = gl.getError();
@@ -165,5 +175,6 @@ export function restrictWebGl() {
   }
   restrictQueries(prototype);
   restrictTransfers(prototype);
+  restrictShaders(prototype);
   reportErrorsAfterDrawing(prototype);
 }

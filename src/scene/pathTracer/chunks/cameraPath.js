@@ -13,7 +13,7 @@ struct CameraPath {
   Triangle triangle;
   vec3 smoothNormal;
   vec3 direction;
-  float length;
+  float distance;
   vec3 throughput;
   // One of the reflections in the glass on the way, standing for all of them.
   Ray paneRay;
@@ -23,7 +23,7 @@ struct CameraPath {
 CameraPath traceCameraPath(vec2 pixel, float paneChoice) {
   Ray ray = Ray(cameraOrigin, normalize(cameraBasis * vec3(pixel / imageSize * 2.0 - 1.0, 1.0)));
   CameraPath path;
-  path.length = 0.0;
+  path.distance = 0.0;
   path.throughput = vec3(1.0);
   path.paneRay = ray;
   path.paneWeight = 0.0;
@@ -37,7 +37,7 @@ CameraPath traceCameraPath(vec2 pixel, float paneChoice) {
     path.triangle = getTriangle(ray, hit);
     path.smoothNormal = getSmoothNormal(path.triangle);
     path.direction = ray.direction;
-    path.length += hit.distance;
+    path.distance += hit.distance;
 
     Surface surface = evaluateMeanSurface(path.materialId, path.smoothNormal);
     bool isSpecular = surface.kind == KIND_GLASS || surface.kind == KIND_MIRROR;

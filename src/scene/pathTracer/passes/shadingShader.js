@@ -86,7 +86,7 @@ void main() {
   CameraPath path = traceCameraPath(pixel, sample1D());
   Point point = Point(path.triangle.point.position, path.smoothNormal);
   vec3 view = -path.direction;
-  float pixelSize = path.length * viewHeight / imageSize.y;
+  float pixelSize = path.distance * viewHeight / imageSize.y;
   float footprint = 0.5 * pixelSize / sqrt(max(dot(point.normal, view), 0.05));
   Surface surface = evaluateSurface(path.materialId, getUv(path.triangle), point.normal, footprint);
   vec3 throughput = path.hasSurface ? path.throughput : vec3(0.0);
