@@ -10,6 +10,7 @@ const DEVICE_ONLY_PACKAGES = [
   'expo-file-system',
   'expo-haptics',
   'expo-image-manipulator',
+  'expo-keep-awake',
   'react-native-ble-plx',
   'react-native-image-picker',
   'react-native-share',

@@ -1,5 +1,6 @@
 import {File} from 'expo-file-system';
 import {GLView} from 'expo-gl';
+import {activateKeepAwakeAsync, deactivateKeepAwake} from 'expo-keep-awake';
 
 const JPEG_QUALITY = 0.92;
 
@@ -40,6 +41,10 @@ async function saveSnapshot(gl, {width, height}) {
       format: 'jpeg',
       compress: JPEG_QUALITY,
     });
+    // On iOS, takeSnapshotAsync resolves even if the disk is full.
+    if (!new File(uri).exists) {
+      throw new Error(`The snapshot ${uri} was not written`);
+    }
     return uri;
   } finally {
     gl.deleteFramebuffer(framebuffer);
@@ -47,12 +52,28 @@ async function saveSnapshot(gl, {width, height}) {
   }
 }
 
+const getKeepAwakeTag = gl => `still-${gl.contextId}`;
+
+/** The screen stays on while the context exists, since a screen lock pauses the still. */
+async function createContext() {
+  const gl = await GLView.createContextAsync();
+  await activateKeepAwakeAsync(getKeepAwakeTag(gl));
+  return gl;
+}
+
+async function destroyContext(gl) {
+  await Promise.all([
+    deactivateKeepAwake(getKeepAwakeTag(gl)),
+    GLView.destroyContextAsync(gl),
+  ]);
+}
+
 /** Headless GL contexts for stills. `saveSnapshot` changes the framebuffer binding. */
 export function createGraphics() {
   return {
     stillLimits: STILL_LIMITS,
-    createContext: () => GLView.createContextAsync(),
-    destroyContext: gl => GLView.destroyContextAsync(gl),
+    createContext,
+    destroyContext,
     flushCommands: gl => gl.endFrameEXP(),
     saveSnapshot,
     removeSnapshot: uri => new File(uri).delete(),

@@ -33,7 +33,8 @@ export default {
     },
     captureFailed: {
       title: 'The image couldn’t be made',
-      message: 'Close other apps, then try again. Your design is safe.',
+      message:
+        'Check that this device has free space and close other apps, then try again. Your design is safe.',
     },
   },
 };
