@@ -1,4 +1,4 @@
-import {screen, userEvent} from '@testing-library/react-native';
+import {act, fireEvent, screen, userEvent} from '@testing-library/react-native';
 import {Image} from 'react-native';
 import {getImagePath} from 'domain/imageFiles';
 import {ROUTES} from 'navigation/routes';
@@ -80,6 +80,19 @@ test('retrying a failed save stores the picture once', async () => {
     failOnce(files, 'importFile'),
   );
   await pressButton('Try again');
+  await screen.findByText(FALLBACK_TITLE);
+  expect(getImages()).toHaveLength(1);
+});
+
+test('a double tap stores the picture once', async () => {
+  const {getImages} = await renderCapture(({files}) =>
+    failOnce(files, 'importFile'),
+  );
+  const button = await screen.findByRole('button', {name: 'Try again'});
+  await act(async () => {
+    fireEvent.press(button);
+    fireEvent.press(button);
+  });
   await screen.findByText(FALLBACK_TITLE);
   expect(getImages()).toHaveLength(1);
 });

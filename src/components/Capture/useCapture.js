@@ -15,18 +15,25 @@ export function useCapture({projectId, sceneDescription, camera, liveViewRef}) {
   const [pictures, setPictures] = useState([]);
   const [percent, setPercent] = useState(0);
   const controllerRef = useRef(null);
+  const isSaveStartedRef = useRef(false);
 
   function showPicture(picture) {
     setPictures(previous => [...previous.slice(-1), picture]);
   }
 
   async function save(picture) {
+    // A tap can arrive before the render that disables its button.
+    if (isSaveStartedRef.current) {
+      return;
+    }
+    isSaveStartedRef.current = true;
     controllerRef.current.abort();
     setPhase('saving');
     try {
       await savePicture(picture);
       setPhase(picture.method === 'liveCapture' ? 'savedLiveView' : 'saved');
     } catch {
+      isSaveStartedRef.current = false;
       setPhase('saveFailed');
     }
   }
