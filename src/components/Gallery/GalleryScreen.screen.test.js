@@ -1,4 +1,9 @@
-import {screen, userEvent, within} from '@testing-library/react-native';
+import {
+  fireEvent,
+  screen,
+  userEvent,
+  within,
+} from '@testing-library/react-native';
 import {createId} from 'domain/ids';
 import {getImagePath} from 'domain/imageFiles';
 import {putRecord} from 'domain/recordChanges';
@@ -131,6 +136,16 @@ test('deleting an image shows the next one', async () => {
   expect(
     screen.getByRole('img', {name: /^Image from 1 Mar 2026/}),
   ).toBeOnTheScreen();
+});
+
+test('deleting the only image closes the question before the viewer', async () => {
+  await renderGallery({images: [newestImage]});
+  await openNewestImage();
+  await pressButton('Delete image');
+  fireEvent.press(screen.getByRole('button', {name: 'Delete'}));
+  expect(screen.queryByRole('button', {name: 'Delete'})).toBeNull();
+  expect(screen.getByRole('button', {name: 'Share'})).toBeOnTheScreen();
+  expect(await screen.findByText('No images yet')).toBeOnTheScreen();
 });
 
 test('a read-only account can share but not delete or approve', async () => {

@@ -11,6 +11,7 @@ import strings from 'localization/en';
 import {writeRecords} from 'store/records/actions';
 import {selectProject} from 'store/records/selectors';
 import {selectIsReadOnly} from 'store/session/selectors';
+import {MOTION_DURATION_MS} from 'theme';
 import {ImagePager} from './ImagePager';
 import {styles} from './styles';
 import {ViewerControls} from './ViewerControls';
@@ -49,9 +50,18 @@ export function GalleryViewer({images, uris, index, approvedImageId, onOpen}) {
   }
 
   function deleteImage() {
-    setIsConfirmingDelete(false);
     if (dispatch(writeRecords([removeRecord('renderImage', image.id)]))) {
       onOpen((images[index + 1] ?? images[index - 1])?.id ?? null);
+    }
+  }
+
+  function confirmDeletion() {
+    setIsConfirmingDelete(false);
+    if (images.length > 1) {
+      deleteImage();
+    } else {
+      // The viewer closes too, and iOS cannot dismiss a modal while it dismisses a nested one.
+      setTimeout(deleteImage, MOTION_DURATION_MS);
     }
   }
 
@@ -99,7 +109,7 @@ export function GalleryViewer({images, uris, index, approvedImageId, onOpen}) {
             : strings.gallery.deleteMessage
         }
         confirmLabel={strings.common.delete}
-        onConfirm={deleteImage}
+        onConfirm={confirmDeletion}
         onCancel={() => setIsConfirmingDelete(false)}
       />
     </Modal>
