@@ -16,8 +16,9 @@ const ALIASED_DIRECTORIES = [
   'theme',
 ];
 
+// Relative, because Metro's transform cache is shared between clones.
 const alias = Object.fromEntries(
-  ALIASED_DIRECTORIES.map(name => [name, path.join(__dirname, 'src', name)]),
+  ALIASED_DIRECTORIES.map(name => [name, `./src/${name}`]),
 );
 
 const E2E_DIRECTORY = path.join(__dirname, 'e2e', path.sep);
@@ -33,6 +34,9 @@ module.exports = {
       test: isBrowserTest,
       plugins: ['@babel/plugin-transform-modules-commonjs'],
     },
-    {exclude: isPackage, plugins: [['module-resolver', {alias}]]},
+    {
+      exclude: isPackage,
+      plugins: [['module-resolver', {alias, cwd: __dirname}]],
+    },
   ],
 };

@@ -73,6 +73,8 @@ function startMetro() {
       require.resolve('expo/bin/cli'),
       'start',
       '--dev-client',
+      '--scheme',
+      'com.plumbline.app',
       '--port',
       String(addresses.ports.metro),
     ],
