@@ -1,3 +1,4 @@
+import sharp from 'sharp';
 import {captureImage, startCapture, WAIT_FOR_RENDER} from './steps/capture';
 import {expect, test} from './support/fixtures';
 
@@ -7,6 +8,8 @@ const ENDLESS_STILL = {
   minSampleCount: 30000,
   maxSampleCount: 30000,
 };
+
+const MAX_BLANK_ENTROPY = 1;
 
 const getImageCards = app => app.getButton(/^Image from/);
 
@@ -74,4 +77,10 @@ test('a GPU that fails the self-test gets a picture of the live view', async ({
   await expect(app.getText('Saved a picture of the 3D view')).toBeVisible(
     WAIT_FOR_RENDER,
   );
+  const picture = app.page.getByRole('dialog').locator('img');
+  const bytes = await picture.evaluate(async ({src}) => [
+    ...new Uint8Array(await (await fetch(src)).arrayBuffer()),
+  ]);
+  const {entropy} = await sharp(Buffer.from(bytes)).stats();
+  expect(entropy).toBeGreaterThan(MAX_BLANK_ENTROPY);
 });

@@ -143,6 +143,13 @@ function restrictShaders(prototype) {
   });
 }
 
+// A native GL view can be captured at any time; a browser's canvas reads blank by default.
+function preserveDrawingBuffers(prototype) {
+  wrapMethod(prototype, 'getContext', (canvas, [type, options], callOriginal) =>
+    callOriginal(type, {...options, preserveDrawingBuffer: true}),
+  );
+}
+
 /** Logs the context's pending GL error, if it has one. */
 export function reportGlError(gl) {
   const code = gl.getError();
@@ -177,4 +184,5 @@ export function restrictWebGl() {
   restrictTransfers(prototype);
   restrictShaders(prototype);
   reportErrorsAfterDrawing(prototype);
+  preserveDrawingBuffers(HTMLCanvasElement.prototype);
 }

@@ -1,4 +1,5 @@
 import {seedImages, startCapture, WAIT_FOR_RENDER} from '../steps/capture';
+import {openRoomView} from '../steps/roomView';
 import {expect, test} from '../support/fixtures';
 
 test('gallery', async ({app, account, saveScreenshot}) => {
@@ -35,4 +36,30 @@ test('capture', async ({app, account, saveScreenshot}) => {
   await app.tap('Save now');
   await app.getButton('Open gallery').waitFor();
   await saveScreenshot('capture-saved');
+});
+
+test('capture without a path tracer, on a full disk', async ({
+  app,
+  account,
+  saveScreenshot,
+}) => {
+  await account.seedProject('cloakroom');
+  await app.signIn(account);
+  await app.openProject();
+  await openRoomView(app);
+  await app.page.evaluate(() => {
+    const {files, graphics} = window.services;
+    const {importFile} = files;
+    graphics.createContext = () => Promise.reject(new Error('No GL context'));
+    files.importFile = async () => {
+      files.importFile = importFile;
+      throw new Error('No space left on device');
+    };
+  });
+  await startCapture(app);
+  await app.getButton('Try again').waitFor(WAIT_FOR_RENDER);
+  await saveScreenshot('capture-save-failed');
+  await app.tap('Try again');
+  await app.getButton('Open gallery').waitFor();
+  await saveScreenshot('capture-fallback');
 });
