@@ -54,7 +54,7 @@ test('a paint colour is an undoable design edit', async () => {
   expect(selectDesign(store.getState(), projectId).room.paintColour).toBe(
     '#B4C0AA',
   );
-  act(() => store.dispatch(undoDesignEdit(projectId)));
+  await act(async () => store.dispatch(undoDesignEdit(projectId)));
   expect(screen.getByRole('radio', {name: 'Chalk'})).toBeChecked();
 });
 
