@@ -1,4 +1,5 @@
 const STEP_COUNT = 12;
+const RELEASE_DELAY_MS = 150;
 
 /** Returns a locator's centre, or a point unchanged. */
 export async function getPoint(target) {
@@ -37,6 +38,8 @@ export async function moveTouches(
   for (let step = 1; step <= STEP_COUNT; step += 1) {
     await sendTouches('touchMove', step / STEP_COUNT);
   }
+  // A release in motion is a fling, after which Chromium can discard the next tap.
+  await page.waitForTimeout(RELEASE_DELAY_MS);
   await beforeRelease?.();
   await session.send('Input.dispatchTouchEvent', {
     type: 'touchEnd',

@@ -34,7 +34,7 @@ export function GestureHint({hintId, text, icon: Icon = Hand, style}) {
     <View style={[styles.frame, style]}>
       <View style={styles.hint}>
         <View style={styles.message}>
-          <Icon size={18} color={colors.onNavigation} />
+          <Icon size={18} color={colors.onNavigation} style={styles.icon} />
           <Text variant="label" color="onPrimary" style={styles.text}>
             {text}
           </Text>
@@ -78,6 +78,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
     pointerEvents: 'none',
   },
+  icon: {flexShrink: 0},
   text: {flexShrink: 1},
   dismiss: {
     minHeight: sizes.touchTarget,
